@@ -1,0 +1,27 @@
+const shippedAsSource = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gluestack-ui',
+  '@gorhom',
+  '@notifee',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  cacheDirectory: '<rootDir>/.cache/jest',
+  resolver: '<rootDir>/test/resolver.js',
+  moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
+  transform: {'\\.(jsx|mjs)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${shippedAsSource.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // React Native loads its parts on first use, so a cold run compiles them inside the first test.
+  testTimeout: 120_000,
+};
