@@ -1,0 +1,42 @@
+import {vars} from 'nativewind';
+import {useMemo, type ReactNode} from 'react';
+import {StatusBar, useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {ThemeContext} from '../theme';
+import {cssNameOf, palettes, type Palette} from '../theme/tokens';
+
+// Tailwind adds opacity, as in `bg-scrim/50`, only to a colour given as bare channels.
+const channelsOf = (hex: string) =>
+  [1, 3, 5].map(start => parseInt(hex.slice(start, start + 2), 16)).join(' ');
+
+const variablesOf = (palette: Palette) =>
+  vars(
+    Object.fromEntries(
+      Object.entries(palette).map(([color, hex]) => [`--${cssNameOf(color)}`, channelsOf(hex)]),
+    ),
+  );
+
+const variables = {light: variablesOf(palettes.light), dark: variablesOf(palettes.dark)};
+
+interface KitProviderProps {
+  appearance: 'system' | 'light' | 'dark';
+  textScale: number;
+  children: ReactNode;
+}
+
+export function KitProvider({appearance, textScale, children}: KitProviderProps) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = useMemo(() => ({scheme, textScale}), [scheme, textScale]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle="light-content" />
+      <GestureHandlerRootView>
+        <View className="flex-1 overflow-hidden bg-page" style={variables[scheme]}>
+          {children}
+        </View>
+      </GestureHandlerRootView>
+    </ThemeContext>
+  );
+}
