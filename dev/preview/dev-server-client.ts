@@ -1,0 +1,30 @@
+import type {PushMessage, Role} from '@vanside/contract';
+import axios from 'axios';
+import type {Tokens} from '@/shared/device';
+
+export interface TestLogin {
+  name: string;
+  phone: string;
+  role: Role;
+  fleetName: string;
+}
+
+export interface ReceivedText {
+  phone: string;
+  text: string;
+  sentAt: string;
+}
+
+/** The routes that only the dev server has. Lists come newest first. */
+export function devServerClient(serverUrl: string) {
+  const http = axios.create({baseURL: `${serverUrl}/dev`});
+  const list = async <Item>(path: string, params?: object) =>
+    (await http.get<{items: Item[]}>(path, {params})).data.items;
+
+  return {
+    logins: () => list<TestLogin>('/logins'),
+    texts: (phone?: string) => list<ReceivedText>('/sms', {phone}),
+    pushes: (token: string) => list<PushMessage>('/pushes', {token}),
+    signIn: async (phone: string) => (await http.post<Tokens>('/sign-ins', {phone})).data,
+  };
+}

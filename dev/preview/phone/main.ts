@@ -1,0 +1,3 @@
+import {mountApp} from './mount-app';
+
+mountApp(new URLSearchParams(location.search).get('name') ?? 'driver');
