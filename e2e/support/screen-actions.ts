@@ -1,0 +1,38 @@
+import {readFile} from 'node:fs/promises';
+import type {Locator, Page} from '@playwright/test';
+import type {TestFile} from './caller';
+
+type Words = string | RegExp;
+
+/** What a person does on a phone's screen. Screens under the top one stay in the page, hidden. */
+export function screenActions(page: Page) {
+  const onTop = (locator: Locator) =>
+    locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
+
+  return {
+    button: (name: Words) => page.getByRole('button', {name, exact: true}),
+    field: (name: Words) => page.getByRole('textbox', {name}),
+    text: (words: Words) => onTop(page.getByText(words, {exact: true})),
+    openTab: (name: string) => page.getByRole('tab', {name}).last().click(),
+
+    async pickFile(opener: Locator, file: TestFile) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+      await chooser.setFiles(file);
+    },
+
+    async receiveShared(opener: Locator) {
+      const [download] = await Promise.all([page.waitForEvent('download'), opener.click()]);
+      return {name: download.suggestedFilename(), content: await readFile(await download.path())};
+    },
+
+    async drawSignature() {
+      const pad = page.getByTestId('signature-surface');
+      await pad.hover({position: {x: 30, y: 90}});
+      await page.mouse.down();
+      for (const [step, y] of [30, 100, 45, 95, 60, 85, 50].entries()) {
+        await pad.hover({position: {x: 55 + step * 25, y}});
+      }
+      await page.mouse.up();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import {expect} from '@playwright/test';
+import {PIN_LENGTH, type Role} from '@vanside/contract';
+import axios from 'axios';
+import {devServerClient} from '../../dev/preview/dev-server-client';
+import {createCaller} from './caller';
+
+interface NewPerson {
+  name: string;
+  role: Role;
+}
+
+type SignedIn = NewPerson & {id: string; phone: string; accessToken: string};
+export type Person = SignedIn & {call: ReturnType<typeof createCaller>};
+
+interface NewFleet<Key extends string> {
+  name?: string;
+  timezone?: string;
+  cameraIntegration?: boolean;
+  people?: Record<Key, NewPerson>;
+}
+
+const USUAL_PEOPLE = {
+  driver: {name: 'Maya Torres', role: 'Driver'},
+  otherDriver: {name: 'Andre Wells', role: 'Driver'},
+  dispatcher: {name: 'Dana Brooks', role: 'Dispatcher'},
+  hr: {name: 'Helen Park', role: 'HR'},
+} satisfies Record<string, NewPerson>;
+
+/** Sets a test's scene on the dev server, without going through the screens. */
+export function testServer(url: string) {
+  const dev = devServerClient(url);
+
+  return {
+    ...dev,
+    url,
+    callerWith: (token: string) => createCaller(url, token),
+
+    async createFleet<Key extends string = keyof typeof USUAL_PEOPLE>(fleet: NewFleet<Key> = {}) {
+      const wanted = Object.entries<NewPerson>(fleet.people ?? USUAL_PEOPLE);
+      const {data} = await axios.post<{fleet: {id: string; name: string}; people: SignedIn[]}>(
+        `${url}/dev/fleets`,
+        {...fleet, people: wanted.map(([, person]) => person)},
+      );
+      const people = data.people.map((person, index) => [
+        wanted[index]?.[0],
+        {...person, call: createCaller(url, person.accessToken)},
+      ]);
+      return {...data.fleet, ...(Object.fromEntries(people) as Record<Key, Person>)};
+    },
+
+    /** The first person with this name or role in the demo fleets, which all tests share. */
+    async demoLogin(nameOrRole: string) {
+      const logins = await dev.logins();
+      const login = logins.find(({name, role}) => name === nameOrRole || role === nameOrRole);
+      if (!login) throw new Error(`The demo fleets have no ${nameOrRole}.`);
+      const {accessToken} = await dev.signIn(login.phone);
+      return {...login, call: createCaller(url, accessToken)};
+    },
+
+    /** Waits until a number has been sent a sign-in code, and gives the newest. */
+    async pinFor(phone: string) {
+      const newest = async () => {
+        const [latest] = await dev.texts(phone);
+        return latest?.text.match(`\\b\\d{${PIN_LENGTH}}\\b`)?.[0] ?? '';
+      };
+      await expect.poll(newest, `a code texted to ${phone}`).not.toBe('');
+      return newest();
+    },
+  };
+}
+
+export type TestServer = ReturnType<typeof testServer>;
+export type Fleet = {id: string; name: string} & Record<keyof typeof USUAL_PEOPLE, Person>;
