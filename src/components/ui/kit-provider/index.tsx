@@ -5,6 +5,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ThemeContext} from '../theme';
 import {cssNameOf, palettes, type Palette} from '../theme/tokens';
 
+export {OverlayHost} from './OverlayHost';
+
 // Tailwind adds opacity, as in `bg-scrim/50`, only to a colour given as bare channels.
 const channelsOf = (hex: string) =>
   [1, 3, 5].map(start => parseInt(hex.slice(start, start + 2), 16)).join(' ');

@@ -24,14 +24,14 @@ export function useTypeSize(step: keyof typeof typeScale) {
   return {fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale)};
 }
 
-/** Each meaning as a pastel ground and the colour that reads on it. */
-export const tones = {
-  neutral: {ground: 'bg-line', color: 'muted'},
-  action: {ground: 'bg-action-tint', color: 'action'},
-  good: {ground: 'bg-good-tint', color: 'good'},
-  info: {ground: 'bg-info-tint', color: 'info'},
-  caution: {ground: 'bg-caution-tint', color: 'caution'},
-  danger: {ground: 'bg-danger-tint', color: 'danger'},
-} satisfies Record<string, {ground: string; color: Color}>;
+/** The pastel ground of each meaning. The colour of the same name reads on it. */
+export const tints = {
+  neutral: 'bg-line',
+  action: 'bg-action-tint',
+  good: 'bg-good-tint',
+  info: 'bg-info-tint',
+  caution: 'bg-caution-tint',
+  danger: 'bg-danger-tint',
+} satisfies Partial<Record<Color, string>>;
 
-export type Tone = keyof typeof tones;
+export type Tone = keyof typeof tints;

@@ -14,6 +14,7 @@ const light = {
   line: '#DFE6E9',
   ink: '#12222A',
   muted: '#55666F',
+  neutral: '#44545C',
   good: '#13693A',
   goodTint: '#DDF4E4',
   info: '#1B4FA8',
@@ -39,6 +40,7 @@ const dark: Palette = {
   line: '#273940',
   ink: '#EAF2F4',
   muted: '#9DB0B8',
+  neutral: '#B7C6CC',
   good: '#7BDDA0',
   goodTint: '#123523',
   info: '#9CC0FF',
@@ -76,9 +78,11 @@ export const typeScale = {
   display: {fontSize: 44, lineHeight: 50},
   figure: {fontSize: 26, lineHeight: 32},
   title: {fontSize: 21, lineHeight: 27},
+  button: {fontSize: 17, lineHeight: 22},
   reading: {fontSize: 16, lineHeight: 24},
   body: {fontSize: 16, lineHeight: 22},
   small: {fontSize: 14, lineHeight: 19},
+  tag: {fontSize: 13, lineHeight: 17},
   caption: {fontSize: 12, lineHeight: 16},
 };
 

@@ -1,0 +1,12 @@
+import type {ReactNode} from 'react';
+import {SheetStack} from '../sheet/SheetStack';
+import {ToastHost} from '../toast';
+
+/** Draws sheets, questions and toasts. Their content sees only the providers above this. */
+export function OverlayHost({children}: {children: ReactNode}) {
+  return (
+    <ToastHost>
+      <SheetStack>{children}</SheetStack>
+    </ToastHost>
+  );
+}

@@ -1,0 +1,12 @@
+import {ActivityIndicator} from 'react-native';
+import {usePalette, type Color} from '../theme';
+
+interface SpinnerProps {
+  label?: string;
+  tone?: Color;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({label = 'Loading', tone = 'action', size}: SpinnerProps) {
+  return <ActivityIndicator aria-label={label} color={usePalette()[tone]} size={size} />;
+}
