@@ -1,0 +1,6 @@
+export {createAuth, type Auth} from './auth';
+export * from './contexts';
+export * from './preferences';
+export type {Session} from './session';
+export * from './useDraft';
+export * from './useMe';

@@ -1,0 +1,10 @@
+export type {FleetClock} from './fleetClock';
+export * from './ids';
+export type {KeptFile} from './personalFiles';
+export * from './phones';
+export {storedValues} from './storage';
+export * from './useDebounced';
+export * from './useFleetClock';
+export * from './useKeptUri';
+export * from './useOnForeground';
+export * from './usePermission';

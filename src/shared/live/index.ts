@@ -1,0 +1,2 @@
+export type {Live} from './live';
+export * from './useLiveFrame';

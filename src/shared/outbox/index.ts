@@ -1,0 +1,2 @@
+export type {Courier, Couriers, NewItem, OutboxItem} from './items';
+export * from './useOutboxItems';
