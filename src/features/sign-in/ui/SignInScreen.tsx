@@ -1,0 +1,5 @@
+import {DawnScene} from '@/shared/ui/DawnScene';
+
+export function SignInScreen() {
+  return <DawnScene />;
+}
