@@ -55,7 +55,7 @@ export function pagesOptions<R extends PagedRoute>(api: Api, route: R, input?: R
     queryKey: [route.path, 'pages', input ?? {}],
     queryFn({pageParam}) {
       const parts: {query?: object} = input ?? {};
-      const page = {...parts, query: {...parts.query, cursor: pageParam || undefined}};
+      const page: object = {...parts, query: {...parts.query, cursor: pageParam || undefined}};
       return api.call(route, page as RouteInput<R>) as Promise<PageOf<R>>;
     },
     initialPageParam: '',
