@@ -1,0 +1,2 @@
+export {handle, type Handler, type UploadedFile} from './handler';
+export {signedUrl} from './signed-links';

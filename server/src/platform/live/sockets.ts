@@ -1,0 +1,111 @@
+import {STATUS_CODES, type IncomingMessage, type Server} from 'node:http';
+import type {Duplex} from 'node:stream';
+import {SOCKET_PATH, limits, type ServerFrame} from '@vanside/contract';
+import {WebSocketServer, type WebSocket} from 'ws';
+import {bearerToken, type Caller, type Gatekeeper} from '../caller';
+import {asRefusal, notFound, notSignedIn, type Refusal} from '../errors';
+import type {Services} from '../services';
+import {createFrameReader, type FrameHandlers} from './frames';
+import {closeAsSignedOut, write, type Hub} from './hub';
+
+const HEARTBEAT_MS = 30_000;
+const RESTARTING = 1012;
+// A frame a little past the limit is answered in words. Past this, ws closes with 1009 unread.
+const LARGEST_READ_FRAME = 4 * limits.socketFrameBytes;
+
+interface SocketOptions {
+  server: Server;
+  hub: Hub;
+  gatekeeper: Gatekeeper;
+  frames: FrameHandlers;
+  services: Services;
+}
+
+// Every error is followed by a close, which is where the cleaning up happens.
+const ignore = () => undefined;
+
+function refuseUpgrade(stream: Duplex, {status, body}: Refusal) {
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Type: application/json`;
+  stream.end(`${head}\r\n\r\n${JSON.stringify(body)}`, () => stream.destroy());
+}
+
+export function acceptSockets({server, hub, gatekeeper, frames, services}: SocketOptions) {
+  const upgrader = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: LARGEST_READ_FRAME,
+  });
+  const readFrames = createFrameReader(frames, services);
+  const unanswered = new WeakSet<WebSocket>();
+
+  function sendReady(socket: WebSocket) {
+    const frame: ServerFrame = {type: 'ready', data: {now: services.clock().toISOString()}};
+    write(socket, JSON.stringify(frame));
+  }
+
+  function subscribe(socket: WebSocket, caller: Caller, token: string) {
+    const connection = {caller, socket};
+    hub.add(connection);
+    readFrames(connection);
+    socket.on('error', ignore);
+    socket.on('pong', () => unanswered.delete(socket));
+    socket.on('close', () => hub.remove(connection));
+    // A sign-in that ended during the handshake was announced before this socket could hear it.
+    gatekeeper.person(token).then(
+      stillSignedIn => (stillSignedIn ? sendReady(socket) : socket.terminate()),
+      () => socket.terminate(),
+    );
+  }
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer) {
+    if (request.url?.split('?')[0] !== SOCKET_PATH) throw notFound('address');
+    const token = bearerToken(request.headers.authorization);
+    const caller = token && (await gatekeeper.person(token));
+    if (!caller) throw notSignedIn();
+    upgrader.handleUpgrade(request, stream, head, socket => subscribe(socket, caller, token));
+  }
+
+  server.on('upgrade', (request, stream, head) => {
+    stream.on('error', ignore);
+    upgrade(request, stream, head).catch((error: unknown) =>
+      refuseUpgrade(stream, asRefusal(error)),
+    );
+  });
+
+  // Catches the sign-ins that ran out, and any ending whose announcement was lost.
+  async function closeEnded() {
+    const connections = [...hub.connections];
+    const ended = new Set(
+      await gatekeeper.endedAmong(connections.map(({caller}) => caller.sessionId)),
+    );
+    for (const {caller, socket} of connections) {
+      if (ended.has(caller.sessionId)) closeAsSignedOut(socket);
+    }
+  }
+
+  const heartbeat = setInterval(() => {
+    for (const {socket} of hub.connections) {
+      if (unanswered.has(socket)) socket.terminate();
+      else socket.ping();
+      unanswered.add(socket);
+    }
+    closeEnded().catch((err: unknown) => services.log.warn({err}, 'sign-ins were not rechecked'));
+  }, HEARTBEAT_MS);
+
+  const terminateAll = () => hub.connections.forEach(({socket}) => socket.terminate());
+
+  return {
+    /** After a break in the relay: has every app that is still signed in catch up. */
+    resubscribe: () =>
+      closeEnded().then(
+        () => hub.connections.forEach(({socket}) => sendReady(socket)),
+        terminateAll,
+      ),
+    close() {
+      clearInterval(heartbeat);
+      upgrader.close();
+      hub.connections.forEach(({socket}) => socket.close(RESTARTING));
+    },
+    terminateAll,
+  };
+}
