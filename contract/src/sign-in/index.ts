@@ -1,5 +1,5 @@
 import {object} from 'yup';
-import {ROLES, aNumber, aString, anId, oneOf, phoneField, route, textField} from '../core';
+import {ROLES, aFlag, aNumber, aString, anId, oneOf, phoneField, route, textField} from '../core';
 
 export const PIN_LENGTH = 6;
 
@@ -25,7 +25,12 @@ export const signInRoutes = {
     access: 'public',
     body: challengeBody,
     status: 202,
-    response: object({next: oneOf(['pin', 'refused']), resendInSeconds: aNumber.optional()}),
+    response: object({
+      next: oneOf(['pin', 'refused']),
+      /** False when the number must wait: any code sent before stays the one to enter. */
+      codeSent: aFlag.optional(),
+      resendInSeconds: aNumber.optional(),
+    }),
   }),
   verifyPin: route({
     method: 'POST',

@@ -1,0 +1,33 @@
+create table inspections (
+  id uuid primary key default gen_random_uuid(),
+  fleet_id uuid not null references fleets,
+  driver_id uuid not null references people,
+  client_id uuid not null,
+  date date not null,
+  van_id text,
+  odometer integer not null,
+  items jsonb not null,
+  fail_count integer not null,
+  location jsonb,
+  performed_at timestamptz(3) not null,
+  created_at timestamptz(3) not null,
+  unique (driver_id, date),
+  unique (driver_id, client_id)
+);
+
+create index on inspections (fleet_id, date);
+
+create table defects (
+  id uuid primary key default gen_random_uuid(),
+  fleet_id uuid not null references fleets,
+  inspection_id uuid not null references inspections,
+  van_id text,
+  item text not null,
+  resolution text check (resolution in ('Repaired', 'NoRepairNeeded')),
+  resolution_note text,
+  resolver_id uuid references people,
+  resolved_at timestamptz(3),
+  unique (inspection_id, item)
+);
+
+create index on defects (fleet_id, van_id) where resolved_at is null;

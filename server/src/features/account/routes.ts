@@ -1,0 +1,19 @@
+import {routes} from '@vanside/contract';
+import {handle} from '../../platform/http';
+import {announceChange, only} from '../../platform/live';
+import {readMe, savePushToken, saveToggles} from './queries';
+
+export const handlers = [
+  handle(routes.getMe, ({caller, now}, {db}) => readMe(db, caller, now)),
+
+  handle(routes.updateMe, ({caller, body: {pushToken, ...toggles}, now}, {db}) =>
+    db.transaction(async tx => {
+      if (pushToken !== undefined) await savePushToken(tx, caller, pushToken);
+      if (Object.keys(toggles).length > 0) {
+        await saveToggles(tx, caller, toggles);
+        announceChange(tx, only(caller.personId), 'people');
+      }
+      return readMe(tx, caller, now);
+    }),
+  ),
+];

@@ -1,0 +1,52 @@
+import type {Feature} from '../platform/feature';
+import {account} from './account';
+import {assignments} from './assignments';
+import {bagOrders} from './bag-orders';
+import {changeLog} from './change-log';
+import {connections} from './connections';
+import {documents} from './documents';
+import {fleet} from './fleet';
+import {health} from './health';
+import {home} from './home';
+import {imports} from './imports';
+import {inspections} from './inspections';
+import {linkKeys} from './link-keys';
+import {link} from './link';
+import {media} from './media';
+import {messages} from './messages';
+import {notifications} from './notifications';
+import {payroll} from './payroll';
+import {people} from './people';
+import {requests} from './requests';
+import {roster} from './roster';
+import {safety} from './safety';
+import {scores} from './scores';
+import {signIn} from './sign-in';
+import {webhooks} from './webhooks';
+
+export const features: Feature[] = [
+  account,
+  assignments,
+  bagOrders,
+  changeLog,
+  connections,
+  documents,
+  fleet,
+  health,
+  home,
+  imports,
+  inspections,
+  linkKeys,
+  link,
+  media,
+  messages,
+  notifications,
+  payroll,
+  people,
+  requests,
+  roster,
+  safety,
+  scores,
+  signIn,
+  webhooks,
+];

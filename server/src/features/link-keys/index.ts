@@ -1,0 +1,5 @@
+import type {Feature} from '../../platform/feature';
+
+export {findLinkCaller} from './queries';
+
+export const linkKeys: Feature = {handlers: []};

@@ -1,0 +1,10 @@
+import type {LinkCaller} from '../../platform/caller';
+import {sql, type Db} from '../../platform/db';
+import {hashToken} from '../../platform/secrets';
+
+export function findLinkCaller(db: Db, key: string, now: Date) {
+  return db.first<LinkCaller>(sql`
+    update link_keys set last_used_at = ${now} from fleets fleet
+    where key_hash = ${hashToken(key)} and revoked_at is null and fleet.id = fleet_id
+    returning link_keys.id as key_id, link_keys.name, scopes, fleet_id, timezone, camera_integration`);
+}

@@ -1,0 +1,5 @@
+import type {Feature} from '../../platform/feature';
+
+export {emitWebhooks} from './events';
+
+export const webhooks: Feature = {handlers: []};
