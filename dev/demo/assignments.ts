@@ -1,0 +1,3 @@
+import type {DemoSeed} from './fleet';
+
+export const seedAssignments: DemoSeed = async () => undefined;

@@ -1,0 +1,3 @@
+import type {DemoSeed} from './fleet';
+
+export const seedLink: DemoSeed = async () => undefined;
