@@ -1,0 +1,3 @@
+<resources>
+    <color name="action">#5CCBDB</color>
+</resources>
