@@ -1,5 +1,5 @@
 import type {Device} from '@/shared/device';
-import {version} from '../../../package.json';
+import {version} from '../../../app.json';
 import type {PhoneSystem} from '../phone/system';
 import {serverUrl} from '../server';
 import {CameraSurface} from './CameraSurface';

@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import type {Device, FileStore, LocalFile} from '@/shared/device';
+import {readAsDataUri, type Device, type FileStore, type LocalFile} from '@/shared/device';
 
 /** Every local file in the preview is a `data:` URI, so keeping one is storing that text. */
 export function createFileStore(phoneName: string): FileStore {
@@ -18,14 +18,6 @@ export function createFileStore(phoneName: string): FileStore {
   };
 }
 
-const readFile = (file: File) =>
-  new Promise<LocalFile>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve({uri: String(reader.result), name: file.name, type: file.type});
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(file);
-  });
-
 export async function pickFile(accept: string): Promise<LocalFile | null> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
@@ -39,7 +31,7 @@ export async function pickFile(accept: string): Promise<LocalFile | null> {
   });
   input.remove();
   const file = input.files?.[0];
-  return file ? readFile(file) : null;
+  return file ? {uri: await readAsDataUri(file), name: file.name, type: file.type} : null;
 }
 
 export const download: Device['share'] = async ({name, content}) => {
