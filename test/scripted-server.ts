@@ -58,10 +58,10 @@ export function createScriptedServer() {
     throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };
 
-  const hangUp = (socket: SocketListeners) => {
-    if (sockets.delete(socket)) socket.onClose();
+  const hangUp = (socket: SocketListeners, code?: number) => {
+    if (sockets.delete(socket)) socket.onClose(code);
   };
-  const dropSockets = () => [...sockets].forEach(hangUp);
+  const dropSockets = (code?: number) => [...sockets].forEach(socket => hangUp(socket, code));
 
   const openSocket: SocketOpener = (_url, _accessToken, socket) => {
     sockets.add(socket);

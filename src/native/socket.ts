@@ -5,7 +5,7 @@ export const openSocket: SocketOpener = (url, accessToken, listeners) => {
   socket.onopen = () => listeners.onOpen();
   socket.onmessage = ({data}) => listeners.onMessage(String(data));
   // React Native follows every error, a refused handshake included, with a close.
-  socket.onclose = () => listeners.onClose();
+  socket.onclose = ({code}) => listeners.onClose(code);
 
   return {
     send(text) {

@@ -33,9 +33,9 @@ export function createSocketOpener(system: PhoneSystem): SocketOpener {
     const stopWatching = watch(system, 'airplane', () => socket.close());
     socket.onopen = () => listeners.onOpen();
     socket.onmessage = ({data}) => listeners.onMessage(String(data));
-    socket.onclose = () => {
+    socket.onclose = ({code}) => {
       stopWatching();
-      listeners.onClose();
+      listeners.onClose(code);
     };
     return {
       send(text) {

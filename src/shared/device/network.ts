@@ -8,7 +8,7 @@ export interface SocketListeners {
   onOpen(): void;
   onMessage(text: string): void;
   /** Also called when the socket never opened. */
-  onClose(): void;
+  onClose(code?: number): void;
 }
 
 export interface DeviceSocket {
