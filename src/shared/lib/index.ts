@@ -8,3 +8,4 @@ export * from './useFleetClock';
 export * from './useKeptUri';
 export * from './useOnForeground';
 export * from './usePermission';
+export * from './usePhoneTime';
