@@ -4,11 +4,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserX from 'lucide-react-native/icons/user-x';
-import {View} from 'react-native';
-import {Card} from '@/components/ui/card';
-import {IconTile} from '@/components/ui/icon-tile';
-import {Text} from '@/components/ui/text';
 import {Screen} from '@/shared/ui/Screen';
+import {TopicCard} from './TopicCard';
 
 const TOPICS = [
   {
@@ -46,16 +43,8 @@ const TOPICS = [
 export function PrivacyScreen() {
   return (
     <Screen title="Privacy">
-      {TOPICS.map(({icon, title, text}) => (
-        <Card key={title}>
-          <View className="flex-row items-center gap-3">
-            <IconTile icon={icon} />
-            <Text role="heading" variant="strong" className="flex-1">
-              {title}
-            </Text>
-          </View>
-          <Text variant="reading">{text}</Text>
-        </Card>
+      {TOPICS.map(topic => (
+        <TopicCard key={topic.title} {...topic} />
       ))}
     </Screen>
   );
