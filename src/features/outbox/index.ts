@@ -1,4 +1,6 @@
+import {ROLES} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {OutboxScreen} from './ui/OutboxScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const outbox: Feature = {};
+export const outbox: Feature = {
+  screens: {Outbox: {component: OutboxScreen, roles: ROLES}},
+};

@@ -1,3 +1,4 @@
+import {NavigationRouteContext} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -34,6 +35,7 @@ function useStripWords() {
 function SessionStrip() {
   const {words, hasWork, isAlarm} = useStripWords();
   const {open} = useNavigate();
+  const isOnOutbox = use(NavigationRouteContext)?.name === 'Outbox';
   if (!words) return null;
 
   const tone = isAlarm ? 'danger' : 'caution';
@@ -47,7 +49,7 @@ function SessionStrip() {
     </>
   );
 
-  if (!hasWork) return <View className={layout}>{content}</View>;
+  if (!hasWork || isOnOutbox) return <View className={layout}>{content}</View>;
   return (
     <Pressable onPress={() => open('Outbox')} className={`min-h-12 ${layout}`}>
       {content}
