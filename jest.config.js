@@ -12,7 +12,8 @@ const shippedAsSource = [
   'uuid',
 ];
 
-module.exports = {
+const ios = {
+  displayName: 'ios',
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   cacheDirectory: '<rootDir>/.cache/jest',
@@ -22,6 +23,18 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${shippedAsSource.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+};
+
+// What differs by platform runs a second time, with Android's files resolved.
+const android = {
+  ...ios,
+  displayName: 'android',
+  haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+  testMatch: ['<rootDir>/src/native/*.test.*', '<rootDir>/test/phone-entry.*.test.*'],
+};
+
+module.exports = {
+  projects: [ios, android],
   // React Native loads its parts on first use, so a cold run compiles them inside the first test.
   testTimeout: 120_000,
 };
