@@ -1,4 +1,4 @@
-import type {PushMessage, Role} from '@vanside/contract';
+import {PIN_LENGTH, type PushMessage, type Role} from '@vanside/contract';
 import axios from 'axios';
 import type {Tokens} from '@/shared/device';
 
@@ -9,11 +9,14 @@ export interface TestLogin {
   fleetName: string;
 }
 
-export interface ReceivedText {
+interface ReceivedText {
   phone: string;
   text: string;
   sentAt: string;
 }
+
+export const pinIn = (received?: ReceivedText) =>
+  received?.text.match(`\\b\\d{${PIN_LENGTH}}\\b`)?.[0];
 
 /** The routes that only the dev server has. Lists come newest first. */
 export function devServerClient(serverUrl: string) {

@@ -5,7 +5,7 @@ import {phoneOpener, type OpenPhone} from './phone';
 import {testServer, type Fleet, type TestServer} from './server';
 import type {Stack} from './stack';
 
-export type {TestFile} from './caller';
+export type {TestFile} from './screen-actions';
 export type {Phone} from './phone';
 export type {Fleet, Person} from './server';
 export {expect};
@@ -24,7 +24,7 @@ export const test = base.extend<Fixtures>({
   launchOptions: {executablePath: findChromium()},
   stack: JSON.parse(process.env.VANSIDE_TEST_STACK ?? '{}'),
   server: ({stack}, use) => use(testServer(stack.serverUrl)),
-  fleet: async ({server}, use) => use(await server.createFleet({cameraIntegration: true})),
+  fleet: async ({server}, use) => use(await server.createFleet()),
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async pageErrors({}, use) {

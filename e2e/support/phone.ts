@@ -1,4 +1,5 @@
 import {expect, type Browser, type Page} from '@playwright/test';
+import type {Preferences} from '@/shared/auth/preferences';
 import type {PermissionName, PermissionState} from '@/shared/device';
 import {devServerClient} from '../../dev/preview/dev-server-client';
 import {appStoragePrefix, systemKey, type SystemState} from '../../dev/preview/phone/system';
@@ -85,7 +86,7 @@ export function phoneOpener(
     };
     const localStorage = [{name: systemKey(PHONE_NAME), value: JSON.stringify({state})}];
     if (largestText) {
-      const value = JSON.stringify({textSize: 'largest'});
+      const value = JSON.stringify({state: {textScale: 1.3} satisfies Partial<Preferences>});
       localStorage.push({name: `${appStoragePrefix(PHONE_NAME)}preferences`, value});
     }
 

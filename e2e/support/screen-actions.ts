@@ -1,6 +1,11 @@
 import {readFile} from 'node:fs/promises';
 import type {Locator, Page} from '@playwright/test';
-import type {TestFile} from './caller';
+
+export interface TestFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
 
 type Words = string | RegExp;
 
@@ -13,7 +18,11 @@ export function screenActions(page: Page) {
     button: (name: Words) => page.getByRole('button', {name, exact: true}),
     field: (name: Words) => page.getByRole('textbox', {name}),
     text: (words: Words) => onTop(page.getByText(words, {exact: true})),
-    openTab: (name: string) => page.getByRole('tab', {name}).last().click(),
+    openTab: (name: string) =>
+      page
+        .getByRole('tab', {name: new RegExp(`^${name}`)})
+        .last()
+        .click(),
 
     async pickFile(opener: Locator, file: TestFile) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);

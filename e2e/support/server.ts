@@ -1,8 +1,8 @@
 import {expect} from '@playwright/test';
-import {PIN_LENGTH, type Role} from '@vanside/contract';
+import type {Role} from '@vanside/contract';
 import axios from 'axios';
-import {devServerClient} from '../../dev/preview/dev-server-client';
-import {createCaller} from './caller';
+import {devServerClient, pinIn} from '../../dev/preview/dev-server-client';
+import {createClient, type Client} from '../../server/test/client';
 
 interface NewPerson {
   name: string;
@@ -10,7 +10,7 @@ interface NewPerson {
 }
 
 type SignedIn = NewPerson & {id: string; phone: string; accessToken: string};
-export type Person = SignedIn & {call: ReturnType<typeof createCaller>};
+export type Person = SignedIn & Client;
 
 interface NewFleet<Key extends string> {
   name?: string;
@@ -33,7 +33,7 @@ export function testServer(url: string) {
   return {
     ...dev,
     url,
-    callerWith: (token: string) => createCaller(url, token),
+    callerWith: (token: string) => createClient(url, token).call,
 
     async createFleet<Key extends string = keyof typeof USUAL_PEOPLE>(fleet: NewFleet<Key> = {}) {
       const wanted = Object.entries<NewPerson>(fleet.people ?? USUAL_PEOPLE);
@@ -43,7 +43,7 @@ export function testServer(url: string) {
       );
       const people = data.people.map((person, index) => [
         wanted[index]?.[0],
-        {...person, call: createCaller(url, person.accessToken)},
+        {...person, ...createClient(url, person.accessToken)},
       ]);
       return {...data.fleet, ...(Object.fromEntries(people) as Record<Key, Person>)};
     },
@@ -54,15 +54,12 @@ export function testServer(url: string) {
       const login = logins.find(({name, role}) => name === nameOrRole || role === nameOrRole);
       if (!login) throw new Error(`The demo fleets have no ${nameOrRole}.`);
       const {accessToken} = await dev.signIn(login.phone);
-      return {...login, call: createCaller(url, accessToken)};
+      return {...login, ...createClient(url, accessToken)};
     },
 
     /** Waits until a number has been sent a sign-in code, and gives the newest. */
     async pinFor(phone: string) {
-      const newest = async () => {
-        const [latest] = await dev.texts(phone);
-        return latest?.text.match(`\\b\\d{${PIN_LENGTH}}\\b`)?.[0] ?? '';
-      };
+      const newest = async () => pinIn((await dev.texts(phone))[0]) ?? '';
       await expect.poll(newest, `a code texted to ${phone}`).not.toBe('');
       return newest();
     },

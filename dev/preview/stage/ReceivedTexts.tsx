@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {SECOND_MS} from '@vanside/contract';
 import dayjs from 'dayjs';
-import {parsePhoneNumberWithError} from 'libphonenumber-js';
+import {phoneInWords} from '@/shared/lib';
 import {devServer} from '../server';
 
 export function ReceivedTexts() {
@@ -22,8 +22,7 @@ export function ReceivedTexts() {
             <li key={phone + sentAt} className="two-lines">
               {text}
               <small>
-                To {parsePhoneNumberWithError(phone).formatNational()} at{' '}
-                {dayjs(sentAt).format('h:mm A')}
+                To {phoneInWords(phone)} at {dayjs(sentAt).format('h:mm A')}
               </small>
             </li>
           ))}

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {isStaff, type Role} from '@vanside/contract';
-import {parsePhoneNumberWithError} from 'libphonenumber-js';
 import {useState} from 'react';
+import {phoneInWords} from '@/shared/lib';
 import type {PhoneSystem} from '../phone/system';
 import {devServer} from '../server';
 import {useTestSignIn} from './use-test-sign-in';
@@ -36,7 +36,7 @@ export function TestLogins({phoneFor}: {phoneFor(role: Role): PhoneSystem}) {
                 <button className="two-lines" onClick={() => signIn.mutate(login)}>
                   <strong>{login.name}</strong>
                   <small>{login.role}</small>
-                  <small>{parsePhoneNumberWithError(login.phone).formatNational()}</small>
+                  <small>{phoneInWords(login.phone)}</small>
                 </button>
               </li>
             ))}

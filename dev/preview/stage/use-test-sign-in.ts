@@ -1,12 +1,10 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {PIN_LENGTH, routes} from '@vanside/contract';
+import {routes} from '@vanside/contract';
 import axios from 'axios';
 import type {Tokens} from '@/shared/device';
-import type {TestLogin} from '../dev-server-client';
+import {pinIn, type TestLogin} from '../dev-server-client';
 import {restartApp, type PhoneSystem} from '../phone/system';
 import {devServer, serverUrl} from '../server';
-
-const PIN = new RegExp(`\\b\\d{${PIN_LENGTH}}\\b`);
 
 /** Signs in as a person would: asks for a code, reads it from the text and verifies it. */
 export function useTestSignIn(phoneFor: (role: TestLogin['role']) => PhoneSystem) {
@@ -20,7 +18,7 @@ export function useTestSignIn(phoneFor: (role: TestLogin['role']) => PhoneSystem
       retryDelay: 150,
       async queryFn() {
         const [latest] = await devServer.texts(phone);
-        const pin = latest && latest.sentAt > newerThan && PIN.exec(latest.text)?.[0];
+        const pin = latest && latest.sentAt > newerThan && pinIn(latest);
         if (!pin)
           throw new Error('No new code came. A number gets one a minute, so try again soon.');
         return pin;
