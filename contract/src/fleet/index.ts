@@ -1,1 +1,82 @@
-export const fleetRoutes = {};
+import {object, type InferType} from 'yup';
+import {
+  STAFF,
+  aFlag,
+  aNumber,
+  aString,
+  anId,
+  flagField,
+  numberField,
+  oneOf,
+  phoneField,
+  route,
+  textField,
+  wholeField,
+} from '../core';
+import {clearable} from '../core/clearable';
+import {HR_STANDINGS} from '../people';
+
+const fleetSchema = object({
+  id: anId,
+  name: aString,
+  timezone: aString,
+  cameraIntegration: aFlag,
+  hrStanding: oneOf(HR_STANDINGS),
+  dispatchPhone: aString.nullable(),
+  textUnseenRoutes: aFlag,
+  /** How long before a van's departure its shift starts. Null until staff have said. */
+  leadMinutes: aNumber.nullable(),
+  payrollUrl: aString.nullable(),
+  payrollCompanyCode: aString.nullable(),
+  payrollLeaveCode: aString.nullable(),
+  payrollLeaveHours: aNumber,
+});
+export type Fleet = InferType<typeof fleetSchema>;
+
+const NOT_A_SITE = 'Enter a full web address, starting with https://.';
+
+export const fleetSettingsBody = object({
+  dispatchPhone: clearable(phoneField()),
+  textUnseenRoutes: flagField('Texting unseen routes').nonNullable(
+    'Texting unseen routes must be true or false.',
+  ),
+  leadMinutes: wholeField('The lead time', 0, 240).nullable(),
+  payrollUrl: clearable(
+    textField('The payroll site', 500)
+      .url(NOT_A_SITE)
+      .matches(/^https:\/\//i, NOT_A_SITE),
+  ),
+  payrollCompanyCode: clearable(
+    textField('The company code', 3).matches(
+      /^\w{2,3}$/,
+      'The company code is 2 or 3 letters or digits.',
+    ),
+  ),
+  payrollLeaveCode: clearable(
+    textField('The leave code', 10).matches(/^\w+$/, 'The leave code has only letters and digits.'),
+  ),
+  payrollLeaveHours: numberField('The hours in a leave day', 1, 24).nonNullable(
+    'Enter the hours in a leave day.',
+  ),
+});
+export type FleetSettings = InferType<typeof fleetSettingsBody>;
+
+export const fleetRoutes = {
+  getFleet: route({
+    method: 'GET',
+    path: '/fleet',
+    summary: 'The fleet and its settings',
+    access: STAFF,
+    response: fleetSchema,
+    topics: ['fleet', 'people'],
+  }),
+  updateFleet: route({
+    method: 'PATCH',
+    path: '/fleet',
+    summary: "Changes the fleet's settings",
+    access: STAFF,
+    body: fleetSettingsBody,
+    response: fleetSchema,
+    topics: ['fleet', 'change-log'],
+  }),
+};

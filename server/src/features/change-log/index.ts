@@ -1,3 +1,6 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const changeLog: Feature = {handlers: []};
+export {recordChanges, type Actor, type Change} from './queries';
+
+export const changeLog: Feature = {handlers};

@@ -1,0 +1,56 @@
+import {object, type InferType} from 'yup';
+import {
+  ROLES,
+  aFlag,
+  aString,
+  anId,
+  anInstant,
+  choiceField,
+  flagField,
+  limits,
+  oneOf,
+  phoneField,
+  textField,
+} from '../core';
+import {clearable} from '../core/clearable';
+
+const OUTSIDE_ID_CHARS = 100;
+
+export const personSchema = object({
+  id: anId,
+  fleetId: anId,
+  /** Null until the first sign-in. */
+  authSub: aString.nullable(),
+  name: aString,
+  /** Null for an inactive person whose number has since been released. */
+  phone: aString.nullable(),
+  role: oneOf(ROLES),
+  active: aFlag,
+  externalId: aString.nullable(),
+  payrollId: aString.nullable(),
+  notifyRoute: aFlag,
+  notifySafety: aFlag,
+  notifyHR: aFlag,
+  deletedAt: anInstant.nullable(),
+});
+export type Person = InferType<typeof personSchema>;
+
+const name = textField('The name', limits.nameChars).min(1, 'Enter a name.');
+const role = choiceField('The role', ROLES).nonNullable('Choose a role.');
+
+export const newPersonBody = object({
+  name: name.required('Enter a name.'),
+  phone: phoneField().required('Enter a phone number.'),
+  role: role.required('Choose a role.'),
+  externalId: clearable(textField('The outside ID', OUTSIDE_ID_CHARS)),
+  payrollId: clearable(textField('The payroll ID', OUTSIDE_ID_CHARS)),
+});
+export type NewPerson = InferType<typeof newPersonBody>;
+
+export const personChangeBody = newPersonBody.shape({
+  name,
+  phone: phoneField(),
+  role,
+  active: flagField('Active').nonNullable('Active must be true or false.'),
+});
+export type PersonChange = InferType<typeof personChangeBody>;
