@@ -12,13 +12,10 @@ function describeError(error: unknown): unknown {
   return {stack: error.stack?.replace(/\d{6,}/g, '…'), cause: describeError(error.cause)};
 }
 
-export function createLog(
-  level: string,
-  stream: DestinationStream = destination({
-    sync: false,
-    minLength: BUFFER_BYTES,
-    periodicFlush: FLUSH_EVERY_MS,
-  }),
-): Logger {
+/** Gathers lines and writes them in blocks, to standard output unless a file is named. */
+export const bufferedLogStream = (dest: string | number = process.stdout.fd) =>
+  destination({dest, sync: false, minLength: BUFFER_BYTES, periodicFlush: FLUSH_EVERY_MS});
+
+export function createLog(level: string, stream: DestinationStream = bufferedLogStream()): Logger {
   return pino({level, base: null, serializers: {err: describeError}}, stream);
 }
