@@ -1,1 +1,4 @@
-export const inspectionRoutes = {};
+export * from './checklist';
+export * from './inputs';
+export * from './routes';
+export * from './schemas';

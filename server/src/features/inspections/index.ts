@@ -1,3 +1,4 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const inspections: Feature = {handlers: []};
+export const inspections: Feature = {handlers};
