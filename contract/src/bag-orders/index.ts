@@ -1,1 +1,4 @@
-export const bagOrderRoutes = {};
+export * from './counts';
+export * from './inputs';
+export * from './routes';
+export * from './schemas';

@@ -1,3 +1,4 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const bagOrders: Feature = {handlers: []};
+export const bagOrders: Feature = {handlers};

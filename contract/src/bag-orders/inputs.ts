@@ -1,0 +1,51 @@
+import {array, object, type InferType} from 'yup';
+import {choiceField, dateField, flagField, idField, limits, textField} from '../core';
+import {bagCountsField} from './counts';
+import {BAG_DRAWINGS} from './schemas';
+
+const note = textField('The note', limits.noteChars).nullable();
+
+export const bagOrderBody = object({
+  clientId: idField('The client id').required('The client id is missing.'),
+  counts: bagCountsField,
+  note,
+});
+export type NewBagOrder = InferType<typeof bagOrderBody>;
+
+export const fulfillBody = object({note});
+
+export const bagOrderIdsBody = object({
+  ids: array(idField('An order').required())
+    .typeError('The orders must be a list of ids.')
+    .required('Choose at least one order.')
+    .min(1, 'Choose at least one order.')
+    .max(limits.pageRows, `Choose at most ${limits.pageRows} orders at a time.`),
+});
+
+export const bagWaveQuery = object({wave: textField('The wave', limits.nameChars)});
+
+export const bagPeriodQuery = object({
+  from: dateField('The first day'),
+  to: dateField('The last day'),
+});
+export type BagPeriod = InferType<typeof bagPeriodQuery>;
+
+const NAME_MISSING = 'Give the bag a name.';
+const name = textField('The name', 40).min(1, NAME_MISSING);
+const description = textField('The description', 60).nullable();
+const drawing = choiceField('The drawing', BAG_DRAWINGS);
+
+export const bagTypeBody = object({
+  name: name.required(NAME_MISSING),
+  description,
+  drawing: drawing.required('Pick a drawing.'),
+});
+export type NewBagType = InferType<typeof bagTypeBody>;
+
+export const bagTypeChangeBody = object({
+  name,
+  description,
+  drawing,
+  retired: flagField('Retired'),
+});
+export type BagTypeChange = InferType<typeof bagTypeChangeBody>;
