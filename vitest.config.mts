@@ -11,6 +11,8 @@ export default defineConfig({
     isolate: false,
     // Each worker holds a few dozen of PostgreSQL's default hundred connections.
     maxWorkers: 2,
+    // The importer's child process inherits this, and so can load TypeScript.
+    execArgv: ['--import', 'tsx'],
     silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
