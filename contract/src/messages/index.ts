@@ -1,9 +1,4 @@
-export const messageRoutes = {};
-
-export interface MessageServerFrames {
-  'message.ack': {clientId: string; id: string};
-}
-
-export interface MessageClientFrames {
-  'message.send': {threadId: string; clientId: string; body: string; attachmentKey?: string};
-}
+export * from './announcements';
+export * from './frames';
+export * from './routes';
+export * from './threads';

@@ -8,10 +8,4 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-declare module '@/shared/outbox/items' {
-  interface OutboxPayloads {
-    message: {threadId: string; body: string};
-  }
-}
-
 export const messages: Feature = {};

@@ -1,3 +1,5 @@
 import type {Feature} from '../../platform/feature';
+import {frames} from './frames';
+import {handlers} from './routes';
 
-export const messages: Feature = {handlers: []};
+export const messages: Feature = {handlers, frames};

@@ -1,0 +1,2 @@
+export * from './model/onScreen';
+export type {ThreadAddress} from './model/outgoing';
