@@ -1,4 +1,5 @@
 import type {Device} from '@/shared/device';
+import {downloadsOf} from '@/shared/lib/downloads';
 import {personalFiles} from '@/shared/lib/personalFiles';
 import {clearStorage, scopeStorage} from '@/shared/lib/storage';
 
@@ -10,10 +11,11 @@ export function belongingsOf(device: Pick<Device, 'storage' | 'files'>, personId
   const copies = {profile: area('profile'), cache: area('cache')};
   const work = {outbox: area('outbox'), features: area('features')};
   const files = personalFiles(device.files, personId);
+  const downloads = downloadsOf(device.files, personId);
 
   /** Removes what the server can send again, and leaves unsent work and drafts. */
   async function removeCopies() {
-    await Promise.all(Object.values(copies).map(clearStorage));
+    await Promise.all([...Object.values(copies).map(clearStorage), downloads.removeAll()]);
   }
 
   async function removeAll() {
@@ -24,5 +26,5 @@ export function belongingsOf(device: Pick<Device, 'storage' | 'files'>, personId
     ]);
   }
 
-  return {...copies, ...work, files, removeCopies, removeAll};
+  return {...copies, ...work, files, downloads, removeCopies, removeAll};
 }

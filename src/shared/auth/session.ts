@@ -137,6 +137,7 @@ export async function openSession(options: SessionOptions) {
     outbox,
     queryClient,
     files,
+    downloads: belongings.downloads,
     storage: belongings.features,
     profile,
     reach,
@@ -147,8 +148,8 @@ export async function openSession(options: SessionOptions) {
     async close() {
       clearTimeout(socketGrace);
       subscriptions.forEach(unsubscribe => unsubscribe());
-      [outbox, api, live, profile].forEach(part => part.close());
-      await stopPersisting();
+      [api, live, profile].forEach(part => part.close());
+      await Promise.all([outbox.close(), stopPersisting()]);
       cache.close();
     },
   };

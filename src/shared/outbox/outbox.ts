@@ -117,6 +117,7 @@ export async function openOutbox(options: OutboxOptions) {
     close() {
       isClosed = true;
       endRests();
+      return shelf.close();
     },
   };
 }

@@ -36,6 +36,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
   const stored: OutboxItem[] = (await rows.readAll()).sort((a, b) => a.sequence - b.sequence);
   const view = createStore(() => ({items: stored}));
   let lastSequence = stored.at(-1)?.sequence ?? 0;
+  let isClosed = false;
 
   const items = () => view.getState().items;
   const find = (clientId: string) => items().find(item => item.clientId === clientId);
@@ -84,7 +85,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
     change: (clientId: string, change: Partial<OutboxItem>) =>
       inTurn(async () => {
         const item = find(clientId);
-        if (!item) return;
+        if (!item || isClosed) return;
         await write({...item, ...change});
         show(clientId, change);
       }),
@@ -92,7 +93,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
     remove: (clientId: string, replacements: NewItem[] = []) =>
       inTurn(async () => {
         const item = find(clientId);
-        if (!item) return;
+        if (!item || isClosed) return;
         const successors = await Promise.all(replacements.map(build));
         // Storage has no transactions, so this one write is what makes the replacement happen.
         if (successors.length > 0) await write({...item, successors});
@@ -101,5 +102,8 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
         view.setState({items: [...others, ...successors]});
         await removeUnusedPhotos(item);
       }),
+
+    /** A late answer must not write back a row that the next session has removed. */
+    close: () => inTurn(() => void (isClosed = true)),
   };
 }
