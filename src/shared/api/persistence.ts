@@ -39,18 +39,16 @@ function trimmed(row: Row): Row {
 function rowPersister(storage: KeyValueStorage): Persister {
   const stamps = storedValues<Stamp>(storage, FORMAT);
   const rows = storedValues<Row>(scopeStorage(storage, 'rows/'), FORMAT);
-  const measured = new Map<string, {data: unknown; chars: number}>();
+  const measured = new WeakMap<object, number>();
   let onDisk = new Map<string, unknown>();
 
   const dataByHash = (queries: Row[]) =>
     new Map(queries.map(row => [row.queryHash, row.state.data]));
 
   function charsOf(row: Row): number {
-    const {data} = row.state;
-    const known = measured.get(row.queryHash);
-    if (known && known.data === data) return known.chars;
-    const chars = JSON.stringify(trimmed(row)).length;
-    measured.set(row.queryHash, {data, chars});
+    const data = Object(row.state.data) as object;
+    const chars = measured.get(data) ?? JSON.stringify(trimmed(row)).length;
+    measured.set(data, chars);
     return chars;
   }
 

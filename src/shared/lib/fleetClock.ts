@@ -12,6 +12,7 @@ import {
 type Instant = string | number;
 
 const NEAR_DAYS: Record<number, string> = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
+const HALF_YEAR_DAYS = 182;
 
 export type FleetClock = ReturnType<typeof fleetClock>;
 
@@ -22,11 +23,9 @@ export function fleetClock(offsets: readonly ZoneOffset[], skewMs: number) {
   const today = wallTime(now()).date;
 
   function day(date: string, pattern = 'MMM D'): string {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return (
-      NEAR_DAYS[daysBetween(today, date)] ??
-      dateInWords(date, isThisYear ? pattern : `${pattern}, YYYY`)
-    );
+    const daysAway = daysBetween(today, date);
+    const needsYear = Math.abs(daysAway) > HALF_YEAR_DAYS;
+    return NEAR_DAYS[daysAway] ?? dateInWords(date, needsYear ? `${pattern}, YYYY` : pattern);
   }
   const dayOf = (instant: Instant, pattern?: string) => day(wallTime(instant).date, pattern);
   const timeOf = (instant: Instant) => timeInWords(wallTime(instant).time);
@@ -36,7 +35,7 @@ export function fleetClock(offsets: readonly ZoneOffset[], skewMs: number) {
     now,
     wallTime,
     instantOf: (shown: WallTime) => instantOf(shown, offsets),
-    /** A calendar date as "Today", "Tomorrow", "Yesterday", "Jan 5" or "Dec 29, 2026". */
+    /** A calendar date as "Today", "Tomorrow", "Yesterday", "Jan 5" or, when far off, "Feb 3, 2026". */
     day,
     dayOf,
     /** "9:50 AM". */

@@ -21,6 +21,10 @@ export function enterPhone(typed: string, country: CountryCode, textBefore = '')
     if (own) return {country: own, text: number.formatNational(), value};
   }
   // Putting back the bracket that was just deleted would make Backspace stick.
-  const isDeleting = typed.length < textBefore.length;
-  return {country, text: isDeleting ? formatted.replace(/[^\d+]+$/, '') : formatted, value};
+  if (typed.length < textBefore.length) {
+    return {country, text: formatted.replace(/[^\d+]+$/, ''), value};
+  }
+  // A number that lacks its leading 0 gets no spaces as it is typed.
+  const text = formatted === digits && number?.isValid() ? number.formatNational() : formatted;
+  return {country, text, value};
 }

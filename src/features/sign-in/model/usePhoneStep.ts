@@ -6,7 +6,7 @@ import {showErrorOnForm} from '@/shared/api';
 import {useAuth} from '@/shared/auth';
 
 const NOTICES = {
-  expired: 'Your sign-in has ended. Sign in again, and anything unsent will go.',
+  expired: 'Your sign-in has ended. Anything unsent is kept until you sign in again.',
   deleted: 'Your account has been deleted.',
 };
 

@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {BackHandler, Platform, View} from 'react-native';
 import {Button} from '@/components/ui/button';
+import {Text} from '@/components/ui/text';
 import {phoneInWords} from '@/shared/lib';
 import {usePinStep} from '../model/usePinStep';
 import type {Challenge} from '../model/useSignIn';
@@ -48,14 +49,14 @@ export function PinStep({challenge, sendCode, onChangeNumber}: PinStepProps) {
         disabled={!step.isComplete}
         onPress={step.submit}
       />
-      <View className="-mx-3 -mt-2 flex-row flex-wrap justify-between">
-        <Button
-          variant="ghost"
-          size="medium"
-          label={step.resendWait ? `Resend in ${step.resendWait}` : 'Resend code'}
-          disabled={!!step.resendWait}
-          onPress={step.resend}
-        />
+      <View className="-mx-3 -mt-2 flex-row flex-wrap items-center justify-between">
+        {step.resendWait ? (
+          <Text tone="muted" className="px-3">
+            Resend in {step.resendWait}
+          </Text>
+        ) : (
+          <Button variant="ghost" size="medium" label="Resend code" onPress={step.resend} />
+        )}
         <Button variant="ghost" size="medium" label="Change number" onPress={onChangeNumber} />
       </View>
     </Step>
