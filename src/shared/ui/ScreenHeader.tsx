@@ -22,7 +22,13 @@ export function ScreenHeader({title, subtitle, actions, onBack}: ScreenHeaderPro
           <IconButton variant="header" icon={ChevronLeft} label="Back" onPress={() => onBack()} />
         )}
         <View className="flex-1 pb-0.5 pr-2">
-          <Text role="heading" variant="title" weight="medium" tone="onBrand" numberOfLines={2}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            weight="medium"
+            tone="onBrand"
+            numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (

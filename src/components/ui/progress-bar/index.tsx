@@ -16,7 +16,9 @@ export function ProgressBar({label, value, max = 1, tone = 'action'}: ProgressBa
   return (
     <Progress
       aria-label={label}
-      tabIndex={-1}
+      // gluestack's defaults for these two are not valid on a progress bar.
+      aria-orientation={undefined}
+      tabIndex={undefined}
       value={(value / max) * 100}
       className="h-1.5 overflow-hidden rounded-full bg-line">
       <Progress.FilledTrack className="rounded-full" style={{backgroundColor}} />

@@ -8,12 +8,15 @@ import {Easing, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardSafeView} from '../keyboard-safe-view';
 import {ScrollContent} from '../scroll-anchor';
-import {Backdrop, Background, Footer, FooterContext, Handle, Heading} from './parts';
+import {Text} from '../text';
+import {Backdrop, Background, Footer, Handle, PinnedContext} from './parts';
 
 export const SLIDE_MS = 220;
 
 const slide = {duration: SLIDE_MS, easing: Easing.out(Easing.cubic)};
 const FULL_HEIGHT = ['100%'];
+// An unsteady tap or a sideways swipe is not a drag.
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 export interface SheetContent {
   title: string;
@@ -60,7 +63,12 @@ export function SheetPanel({
     setTimesDraggedAway(times => times + 1);
   }
 
-  const heading = <Heading title={title} description={description} onClose={onClose} />;
+  const body = (
+    <>
+      {!!description && <Text variant="small">{description}</Text>}
+      {children}
+    </>
+  );
   const bottomSpace = Math.max(insets.bottom, 16);
   const pinnedFooter = footer ? (
     <View
@@ -73,7 +81,7 @@ export function SheetPanel({
   const clearance = {paddingBottom: footer ? footerHeight : bottomSpace};
 
   return (
-    <FooterContext value={pinnedFooter}>
+    <PinnedContext value={{title, onClose, footer: pinnedFooter}}>
       <Backdrop sheetIndex={sheetIndex} onPress={() => onClose()} />
       <KeyboardSafeView bottomInset={insets.bottom - 12}>
         <BottomSheet
@@ -87,15 +95,17 @@ export function SheetPanel({
           snapPoints={fill ? FULL_HEIGHT : undefined}
           enableDynamicSizing={!fill}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          activeOffsetY={DRAG_SLOP}
           enableContentPanningGesture={dragContent}
           backgroundComponent={Background}
           handleComponent={Handle}
           footerComponent={footer ? Footer : undefined}
           onClose={handleSlidOut}>
           {fill ? (
-            <View className="flex-1 px-5" style={clearance}>
-              {heading}
-              <View className="flex-1 gap-3">{children}</View>
+            <View className="flex-1 gap-3 px-5" style={clearance}>
+              {body}
             </View>
           ) : (
             <BottomSheetScrollView
@@ -103,14 +113,13 @@ export function SheetPanel({
               scrollEnabled={scrollEnabled}
               bounces={false}
               keyboardShouldPersistTaps="handled">
-              <ScrollContent scroller={scroller} className="px-5" style={clearance}>
-                {heading}
-                <View className="gap-3 py-0.5">{children}</View>
+              <ScrollContent scroller={scroller} className="gap-3 px-5" style={clearance}>
+                {body}
               </ScrollContent>
             </BottomSheetScrollView>
           )}
         </BottomSheet>
       </KeyboardSafeView>
-    </FooterContext>
+    </PinnedContext>
   );
 }

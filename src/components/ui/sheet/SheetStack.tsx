@@ -78,10 +78,13 @@ export function SheetStack({children}: {children: ReactNode}) {
           aria-modal={layer === top}
           aria-hidden={layer !== top}
           onAccessibilityEscape={layer.content.onClose}
-          style={StyleSheet.absoluteFill}>
+          style={[StyleSheet.absoluteFill, layer.leaving && styles.deaf]}>
           <SheetPanel {...layer.content} leaving={layer.leaving} />
         </View>
       ))}
     </StackContext>
   );
 }
+
+// Swallows the second half of a double tap on whatever closed the sheet.
+const styles = StyleSheet.create({deaf: {pointerEvents: 'box-only'}});

@@ -29,41 +29,37 @@ export function Background({style}: BottomSheetBackgroundProps) {
   return <View style={style} className="rounded-t-sheet bg-card" />;
 }
 
-export function Handle() {
-  return (
-    <View className="items-center py-2.5">
-      <View className="h-1 w-10 rounded-full bg-line" />
-    </View>
-  );
-}
-
-interface HeadingProps {
+interface PinnedContent {
   title: string;
-  description?: string;
   onClose: () => void;
+  footer: ReactNode;
 }
 
-export function Heading({title, description, onClose}: HeadingProps) {
+// The library takes its handle and footer as component types, and a closure over this content
+// would remount them on each render.
+export const PinnedContext = createContext<PinnedContent | null>(null);
+
+export function Handle() {
+  const pinned = useContext(PinnedContext);
   return (
-    <View>
-      <View className="-mr-3 flex-row items-start">
-        <Text role="heading" variant="title" className="flex-1 py-2.5">
-          {title}
+    <View className="pl-5 pr-2 pt-2.5">
+      <View className="h-1 w-10 self-center rounded-full bg-line" />
+      <View className="flex-row items-start pt-0.5">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          numberOfLines={3}
+          className="flex-1 pb-1 pt-2.5">
+          {pinned?.title}
         </Text>
-        <IconButton icon={X} label="Close" tone="muted" onPress={() => onClose()} />
+        <IconButton icon={X} label="Close" tone="muted" onPress={() => pinned?.onClose()} />
       </View>
-      {!!description && (
-        <Text variant="small" className="-mt-1.5 pb-2.5">
-          {description}
-        </Text>
-      )}
     </View>
   );
 }
-
-// The library takes the footer as a component type, so a closure would remount it on each render.
-export const FooterContext = createContext<ReactNode>(null);
 
 export function Footer(props: BottomSheetFooterProps) {
-  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+  const pinned = useContext(PinnedContext);
+  return <BottomSheetFooter {...props}>{pinned?.footer}</BottomSheetFooter>;
 }
