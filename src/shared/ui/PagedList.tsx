@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {Banner} from '@/components/ui/banner';
 import {Spinner} from '@/components/ui/spinner';
 import {ItemList, type ListProps} from './ItemList';
-import type {QueryState} from './QueryView';
+import {lacksSignal, type QueryState} from './QueryView';
 
 interface PagedQuery<Item> extends QueryState<{pages: readonly {items: readonly Item[]}[]}> {
   hasNextPage: boolean;
@@ -12,16 +12,12 @@ interface PagedQuery<Item> extends QueryState<{pages: readonly {items: readonly 
 }
 
 function NextPageStatus({query}: {query: PagedQuery<unknown>}) {
-  if (!query.hasNextPage) return null;
-  if (query.fetchStatus === 'paused') {
-    return <Banner tone="caution" message="The rest will load when you have a signal." />;
-  }
   if (query.isFetchingNextPage) return <Spinner label="Loading more" />;
   if (!query.isFetchNextPageError) return null;
   return (
     <Banner
-      tone="danger"
-      message="We couldn't load the rest."
+      tone="caution"
+      message={lacksSignal(query) ? 'The rest needs a connection.' : "We couldn't load the rest."}
       action={{label: 'Try again', onPress: () => query.fetchNextPage()}}
     />
   );

@@ -2,6 +2,7 @@ import type {FetchStatus} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {SkeletonRows} from '@/components/ui/skeleton';
+import {ApiError} from '../api/ApiError';
 import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
 
@@ -12,6 +13,9 @@ export interface QueryState<Data> {
   fetchStatus: FetchStatus;
   refetch: () => unknown;
 }
+
+export const lacksSignal = ({error}: QueryState<unknown>) =>
+  error instanceof ApiError && error.isUnreachable;
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
@@ -26,19 +30,19 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
+  if (!query.error || query.fetchStatus === 'fetching') return skeleton;
 
-  if (query.fetchStatus === 'paused') {
+  const retry = () => query.refetch();
+  if (lacksSignal(query)) {
     return (
       <EmptyState
         icon={CloudOff}
         tone="caution"
         title="You're offline"
         message="This isn't saved on your phone yet. It will load as soon as you have a signal."
+        action={{label: 'Try again', onPress: retry}}
       />
     );
   }
-  if (query.error && query.fetchStatus === 'idle') {
-    return <ErrorState message={query.error.message} onRetry={() => query.refetch()} />;
-  }
-  return skeleton;
+  return <ErrorState message={query.error.message} onRetry={retry} />;
 }

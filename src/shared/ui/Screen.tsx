@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardSafeView} from '@/components/ui/keyboard-safe-view';
 import {ScrollContent} from '@/components/ui/scroll-anchor';
+import {OfflineStrip} from './OfflineStrip';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -47,6 +48,7 @@ export function Screen({
     <View className="flex-1 bg-page">
       <KeyboardSafeView bottomInset={bottomInset}>
         <ScreenHeader {...header} onBack={onBack ?? goBack} />
+        <OfflineStrip />
         {top}
         <View className="flex-1">
           {scroll ? (

@@ -1,4 +1,3 @@
-import {onlineManager} from '@tanstack/react-query';
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
 import {usePalette} from '@/components/ui/theme';
@@ -10,8 +9,7 @@ export function usePullToRefresh(onRefresh: (() => unknown) | undefined) {
   if (!onRefresh) return undefined;
 
   const refresh = async () => {
-    // Offline, a refetch waits for the connection, and the spinner would wait with it.
-    setRefreshing(onlineManager.isOnline());
+    setRefreshing(true);
     try {
       await onRefresh();
     } finally {

@@ -10,7 +10,7 @@ import {
 import {View, type ScrollView, type ViewProps} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-const SPACE_ABOVE = 24;
+const SPACE_ABOVE = 64;
 
 interface Area {
   scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
