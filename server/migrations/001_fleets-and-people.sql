@@ -43,3 +43,11 @@ create table people (
 );
 
 create index on people (fleet_id, name, id);
+create index on people (fleet_id, created_at, id);
+
+-- Keyed hashes of a deleted account's outside id and number, so that no feed brings it back.
+create table deleted_accounts (
+  fleet_id uuid not null references fleets,
+  mark text not null,
+  primary key (fleet_id, mark)
+);

@@ -12,6 +12,7 @@ import {
   pageQuery,
   route,
 } from '../core';
+import {FLEET_SETTINGS} from '../fleet';
 
 const CHANGE_ACTIONS = [
   'person.added',
@@ -33,13 +34,7 @@ const CHANGED_FIELDS = [
   'role',
   'externalId',
   'payrollId',
-  'dispatchPhone',
-  'textUnseenRoutes',
-  'leadMinutes',
-  'payrollUrl',
-  'payrollCompanyCode',
-  'payrollLeaveCode',
-  'payrollLeaveHours',
+  ...FLEET_SETTINGS,
   'cameraIntegration',
   'bagTypes',
   'webhooks',

@@ -33,6 +33,17 @@ const fleetSchema = object({
 });
 export type Fleet = InferType<typeof fleetSchema>;
 
+/** What staff may change. The rest is the operator's. */
+export const FLEET_SETTINGS = [
+  'dispatchPhone',
+  'textUnseenRoutes',
+  'leadMinutes',
+  'payrollUrl',
+  'payrollCompanyCode',
+  'payrollLeaveCode',
+  'payrollLeaveHours',
+] as const;
+
 const NOT_A_SITE = 'Enter a full web address, starting with https://.';
 
 export const fleetSettingsBody = object({

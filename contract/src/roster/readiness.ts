@@ -10,7 +10,7 @@ export const rosterGroups = {
   routed: isRouted,
   noRoute: entry => isExpected(entry) && !entry.assignment,
   needsCover: entry => !isExpected(entry) && entry.assignment !== null,
-  notSeen: entry => isRouted(entry) && !entry.assignment?.seenAt,
+  notSeen: entry => isRouted(entry) && !entry.assignment?.isSeen,
   inspectionDue: entry => isRouted(entry) && !entry.inspection,
   inspected: entry => entry.inspection !== null,
   failed: entry => Boolean(entry.inspection?.openDefects),

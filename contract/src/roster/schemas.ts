@@ -1,10 +1,13 @@
 import {object, type InferType} from 'yup';
 import {ABSENCE_TYPES, ROUTE_DETAILS, assignmentSchema} from '../assignments';
-import {aNumber, anId, oneOf} from '../core';
+import {aFlag, aNumber, anId, oneOf} from '../core';
 import {personSchema} from '../people';
 
 export const rosterEntrySchema = personSchema.pick(['id', 'name', 'role', 'active']).shape({
-  assignment: assignmentSchema.pick([...ROUTE_DETAILS, 'seenAt']).nullable(),
+  assignment: assignmentSchema
+    .pick([...ROUTE_DETAILS])
+    .shape({isSeen: aFlag})
+    .nullable(),
   inspection: object({id: anId, openDefects: aNumber}).nullable(),
   absence: oneOf(ABSENCE_TYPES).nullable(),
 });

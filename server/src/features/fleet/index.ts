@@ -1,3 +1,6 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const fleet: Feature = {handlers: []};
+export {saveFleetSettings} from './settings';
+
+export const fleet: Feature = {handlers};

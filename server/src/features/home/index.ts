@@ -1,3 +1,4 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const home: Feature = {handlers: []};
+export const home: Feature = {handlers};

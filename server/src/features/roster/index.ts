@@ -1,3 +1,4 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const roster: Feature = {handlers: []};
+export const roster: Feature = {handlers};

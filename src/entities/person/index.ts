@@ -1,0 +1,1 @@
+export {DriverField, DriverSheet} from './ui/DriverPicker';
