@@ -7,7 +7,6 @@ import {
   type RouteDetails,
 } from '@vanside/contract';
 import {changedFields} from '../../platform/records';
-import type {Notice} from '../notifications';
 
 /** A route as it now stands, or as it stood when it was removed. */
 export interface RouteChange {
@@ -70,10 +69,7 @@ function wordsFor(changes: [RouteChange, ...RouteChange[]], today: string) {
 }
 
 /** One notice for each driver, however many of their days changed. A past day is only a record. */
-export function routeNotices(
-  changes: RouteChange[],
-  today: string,
-): (Notice & {personId: string})[] {
+export function routeNotices(changes: RouteChange[], today: string) {
   const soonestFirst = changes
     .filter(({assignment}) => assignment.date >= today)
     .sort((a, b) => a.assignment.date.localeCompare(b.assignment.date));
@@ -86,8 +82,8 @@ export function routeNotices(
   }
   return [...byDriver].map(([personId, theirs]) => ({
     personId,
-    kind: 'route',
-    subject: 'assignment',
+    kind: 'route' as const,
+    subject: 'assignment' as const,
     ...wordsFor(theirs, today),
   }));
 }
