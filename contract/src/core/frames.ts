@@ -1,4 +1,3 @@
-import type {ErrorDetail} from './answers';
 import type {Topic} from './route';
 
 export const SOCKET_PATH = '/socket';
@@ -12,7 +11,6 @@ export interface CoreServerFrames {
   ready: {now: string};
   pong: {now: string};
   changed: {topics: Topic[]};
-  'frame.rejected': {error: ErrorDetail};
 }
 
 export interface CoreClientFrames {

@@ -1,5 +1,12 @@
 import {tzOffset, tzScan} from '@date-fns/tz';
-import {DAY_MS, instantOf, wallTimeAt, type WallTime, type ZoneOffset} from '@vanside/contract';
+import {
+  DAY_MS,
+  HOUR_MS,
+  instantOf,
+  wallTimeAt,
+  type WallTime,
+  type ZoneOffset,
+} from '@vanside/contract';
 
 const offsetAt = (timezone: string, instant: Date): ZoneOffset => ({
   from: instant.toISOString(),
@@ -19,7 +26,11 @@ export function offsetsAround(timezone: string, instant: Date): ZoneOffset[] {
       start: new Date(Date.UTC(year - 2, 0)),
       end: new Date(Date.UTC(year + 2, 0) - DAY_MS),
     };
-    const changes = tzScan(timezone, span).map(({date}) => date);
+    // The scan goes by the hour, and Newfoundland and Adelaide change on the half hour.
+    const changes = tzScan(timezone, span).map(({date, offset}) => {
+      const halfHourBefore = new Date(date.getTime() - HOUR_MS / 2);
+      return tzOffset(timezone, halfHourBefore) === offset ? halfHourBefore : date;
+    });
     offsets = [span.start, ...changes].map(from => offsetAt(timezone, from));
     offsetsByZoneAndYear.set(key, offsets);
   }

@@ -47,7 +47,10 @@ export function createFrameReader(featureHandlers: FrameHandlers, services: Serv
     } catch (err) {
       const refusal = asRefusal(err);
       if (refusal.status >= 500) services.log.error({err}, 'frame failed');
-      reply({type: 'frame.rejected', data: refusal.body});
+      reply({
+        type: 'message.rejected',
+        data: {clientId: null, status: refusal.status, ...refusal.body},
+      });
     }
   }
 

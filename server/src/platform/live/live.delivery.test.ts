@@ -34,9 +34,9 @@ test('nothing is announced before the commit, or after a rollback', async () => 
 
 test('an event far larger than a NOTIFY payload reaches another process whole', async () => {
   const socket = await driver.connect(peer.url);
-  const data = {error: {code: 'long', message: '🚐'.repeat(10_000)}};
-  announce(db, only(driver.id), {type: 'frame.rejected', data});
-  expect(await socket.next('frame.rejected')).toEqual(data);
+  const data = {clientId: null, status: 400, error: {code: 'long', message: '🚐'.repeat(10_000)}};
+  announce(db, only(driver.id), {type: 'message.rejected', data});
+  expect(await socket.next('message.rejected')).toEqual(data);
 });
 
 test('after the listener is cut, apps are told to catch up and ended sign-ins are closed', async () => {
@@ -58,10 +58,12 @@ test('a bad frame is rejected in words, and the socket carries on', async () => 
   const pingOf = bytes => '{"type":"ping"}'.padEnd(bytes);
   for (const text of ['{', 'null', '{"type":"constructor"}']) {
     socket.raw.send(text);
-    expect((await socket.next('frame.rejected')).error.code).toBe('invalid');
+    expect((await socket.next('message.rejected')).error.code).toBe('invalid');
   }
   socket.raw.send(pingOf(limits.socketFrameBytes + 1));
-  expect((await socket.next('frame.rejected')).error.message).toBe('A frame can be at most 64 KB.');
+  expect((await socket.next('message.rejected')).error.message).toBe(
+    'A frame can be at most 64 KB.',
+  );
 
   socket.raw.send(pingOf(limits.socketFrameBytes));
   expect(await socket.next('pong')).toHaveProperty('now');
