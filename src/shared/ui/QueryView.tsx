@@ -2,7 +2,7 @@ import type {FetchStatus} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {SkeletonRows} from '@/components/ui/skeleton';
-import {ApiError} from '../api/ApiError';
+import {ApiError, messageOf} from '../api/ApiError';
 import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
 
@@ -44,5 +44,5 @@ export function QueryView<Data>({
       />
     );
   }
-  return <ErrorState message={query.error.message} onRetry={retry} />;
+  return <ErrorState message={messageOf(query.error)} onRetry={retry} />;
 }
