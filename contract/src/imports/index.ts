@@ -1,1 +1,3 @@
-export const importRoutes = {};
+export * from './batches';
+export * from './routes';
+export * from './schemas';

@@ -1,1 +1,5 @@
-export const scoreRoutes = {};
+export * from './advice';
+export * from './formula';
+export * from './routes';
+export * from './schemas';
+export * from './words';

@@ -8,7 +8,7 @@ import {documents} from './documents';
 import {fleet} from './fleet';
 import {health} from './health';
 import {home} from './home';
-import {imports} from './imports';
+import {importsOf} from './imports';
 import {inspections} from './inspections';
 import {linkKeys} from './link-keys';
 import {link} from './link';
@@ -20,7 +20,7 @@ import {people} from './people';
 import {requests} from './requests';
 import {roster} from './roster';
 import {safety} from './safety';
-import {scores} from './scores';
+import {scoreImporter, scores} from './scores';
 import {signIn} from './sign-in';
 import {webhooks} from './webhooks';
 
@@ -34,7 +34,7 @@ export const features: Feature[] = [
   fleet,
   health,
   home,
-  imports,
+  importsOf([scoreImporter]),
   inspections,
   linkKeys,
   link,

@@ -1,3 +1,18 @@
 import type {Feature} from '../../platform/feature';
+import {clearOldImports} from './forgetting';
+import type {Importer} from './importer';
+import {handlersFor} from './routes';
 
-export const imports: Feature = {handlers: []};
+export {applyBatch, lockImports} from './applying';
+export {cell, dateInName, weekInName} from './cells';
+export {defineDriverImporter, defineImporter} from './define';
+export {forgetInImports} from './forgetting';
+export type {Columns, DriverFieldsOf, FieldsOf, ImportContext, Verdict} from './importer';
+export {onceEach} from './pacing';
+export {RowProblem, needed} from './problems';
+
+/** Each kind's columns and row rule live with its own feature, and are handed in. */
+export const importsOf = (importers: Importer[]): Feature => ({
+  handlers: handlersFor(importers),
+  jobs: [clearOldImports],
+});

@@ -1,3 +1,7 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const scores: Feature = {handlers: []};
+export {scoreImporter} from './importer';
+export {recountScores} from './recount';
+
+export const scores: Feature = {handlers};

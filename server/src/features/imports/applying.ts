@@ -1,0 +1,56 @@
+import {randomUUID} from 'node:crypto';
+import {limits, withCommas} from '@vanside/contract';
+import type {LinkCaller} from '../../platform/caller';
+import {sql, type Db} from '../../platform/db';
+import {tooLarge} from '../../platform/errors';
+import {dateIn} from '../../platform/fleet-time';
+import type {Services} from '../../platform/services';
+import {batchEntries} from './entries';
+import {recordImport} from './history';
+import type {Entry, ImportContext, Importer} from './importer';
+import {countRows} from './judging';
+
+/** Two imports of a kind take turns, so that the second is judged against what the first wrote. */
+export const lockImports = (tx: Db, fleetId: string, kind: Importer['kind']) =>
+  tx.run(sql`select pg_advisory_xact_lock(hashtextextended(${`import ${kind} ${fleetId}`}, 0))`);
+
+/** Judges the entries against the data as it now stands, writes them and records the import. */
+export async function applyEntries(
+  id: string,
+  importer: Importer,
+  entries: Entry[],
+  context: ImportContext,
+) {
+  await lockImports(context.db, context.caller.fleetId, importer.kind);
+  const {rows, write} = await importer.judge(entries, context);
+  await write();
+  await recordImport(context, {id, kind: importer.kind, rows});
+  return rows;
+}
+
+/** Answers a link route: the batch goes through the same rules as a file, and is applied at once. */
+export async function applyBatch(
+  importer: Importer,
+  {caller, body, now}: {caller: LinkCaller; body: {items: unknown[]}; now: Date},
+  {db, settings}: Services,
+) {
+  if (body.items.length > limits.linkBatchRows) {
+    throw tooLarge(`A batch can have at most ${withCommas(limits.linkBatchRows)} rows.`);
+  }
+  const id = randomUUID();
+  const entries = await batchEntries(body.items, importer.columns);
+  const rows = await db.transaction(tx =>
+    applyEntries(id, importer, entries, {
+      db: tx,
+      isApplying: true,
+      caller,
+      settings,
+      now,
+      today: dateIn(caller.timezone, now),
+      options: {},
+      matches: [],
+      hasColumn: () => false,
+    }),
+  );
+  return {id, counts: countRows(rows), rows};
+}

@@ -1,0 +1,27 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {wordsOf} from '../text';
+import {date, instant, time} from './dates';
+import {largeNumber, percent, smallNumber} from './numbers';
+import {cellProblem, type CellReader} from './reader';
+import {week} from './weeks';
+
+export {dateInName} from './dates';
+export type {CellReader, FileColumn} from './reader';
+export {weekInName} from './weeks';
+
+/** E.164, taking a number with no country code to be American, as sign-in does. */
+export const phoneOf = (text: string) => parsePhoneNumberFromString(text, 'US')?.number ?? text;
+
+const phone: CellReader = () => phoneOf;
+
+/** One of a few known words, in any case: `word({active: true, inactive: false})`. */
+function word(meanings: Record<string, unknown>): CellReader {
+  const keyOf = (text: string) => wordsOf(text).join('');
+  const known = new Map(Object.entries(meanings).map(([text, value]) => [keyOf(text), value]));
+  return column => text => {
+    if (known.has(keyOf(text))) return known.get(keyOf(text));
+    throw cellProblem(column, text, `isn't one of: ${Object.keys(meanings).join(', ')}`);
+  };
+}
+
+export const cell = {smallNumber, largeNumber, percent, date, time, instant, week, phone, word};
