@@ -1,1 +1,4 @@
-export const requestRoutes = {};
+export * from './days';
+export * from './inputs';
+export * from './routes';
+export * from './schemas';
