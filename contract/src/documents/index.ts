@@ -1,1 +1,5 @@
-export const documentRoutes = {};
+export * from './inputs';
+export * from './routes';
+export * from './schemas';
+export * from './signature';
+export * from './words';

@@ -1,3 +1,7 @@
 import type {Feature} from '../../platform/feature';
+import {remindOfDueDate} from './notices';
+import {handlers} from './routes';
 
-export const documents: Feature = {handlers: []};
+export {anonymiseDocuments} from './anonymising';
+
+export const documents: Feature = {handlers, jobs: [remindOfDueDate]};

@@ -1,0 +1,93 @@
+import {object} from 'yup';
+import {
+  DRIVERS,
+  ROLES,
+  STAFF,
+  aNumber,
+  choiceField,
+  driverPageQuery,
+  idParams,
+  pageOf,
+  route,
+} from '../core';
+import {documentReasonBody, newDocumentBody, signingBody} from './inputs';
+import {DOCUMENT_FILTERS, documentRecordSchema, documentSchema} from './schemas';
+
+export const documentRoutes = {
+  listDocuments: route({
+    method: 'GET',
+    path: '/documents',
+    summary: 'Write-ups and corrective action plans, with their full text',
+    access: ROLES,
+    query: driverPageQuery.shape({filter: choiceField('The filter', DOCUMENT_FILTERS)}),
+    response: pageOf(documentSchema),
+    topics: ['documents', 'people'],
+  }),
+  countDocuments: route({
+    method: 'GET',
+    path: '/documents/counts',
+    summary: 'How many documents wait for a signature',
+    access: STAFF,
+    query: driverPageQuery.pick(['driverId']),
+    response: object({pending: aNumber, overdue: aNumber, declined: aNumber}),
+    topics: ['documents', 'people'],
+  }),
+  issueDocument: route({
+    method: 'POST',
+    path: '/documents',
+    summary: 'Issues a document to a driver',
+    access: STAFF,
+    body: newDocumentBody,
+    status: 201,
+    response: documentRecordSchema,
+    topics: ['documents'],
+  }),
+  getDocument: route({
+    method: 'GET',
+    path: '/documents/:id',
+    summary:
+      "A document with its trail and seal. Its driver's first read is recorded as opening it",
+    access: ROLES,
+    params: idParams,
+    response: documentRecordSchema,
+    topics: ['documents', 'people'],
+  }),
+  getDocumentPdf: route({
+    method: 'GET',
+    path: '/documents/:id/pdf',
+    summary: 'The same record as a PDF',
+    access: ROLES,
+    params: idParams,
+    produces: ['application/pdf'],
+  }),
+  signDocument: route({
+    method: 'POST',
+    path: '/documents/:id/sign',
+    summary: 'Signs and seals a document',
+    access: DRIVERS,
+    params: idParams,
+    body: signingBody,
+    response: documentRecordSchema,
+    topics: ['documents'],
+  }),
+  declineDocument: route({
+    method: 'POST',
+    path: '/documents/:id/decline',
+    summary: "Records why the driver won't sign. They may still sign later",
+    access: DRIVERS,
+    params: idParams,
+    body: documentReasonBody,
+    response: documentRecordSchema,
+    topics: ['documents'],
+  }),
+  withdrawDocument: route({
+    method: 'POST',
+    path: '/documents/:id/withdraw',
+    summary: 'Takes back a document that has not been signed',
+    access: STAFF,
+    params: idParams,
+    body: documentReasonBody,
+    response: documentRecordSchema,
+    topics: ['documents'],
+  }),
+};

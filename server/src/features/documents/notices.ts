@@ -1,0 +1,50 @@
+import {addDays, type IssuedDocument} from '@vanside/contract';
+import {sql, type Db} from '../../platform/db';
+import {instantIn} from '../../platform/fleet-time';
+import {enqueue, type Job} from '../../platform/jobs';
+import {notify} from '../notifications';
+import {AWAITS_SIGNATURE} from './queries';
+import type {Act} from './trail';
+
+const REMINDER_TIME = '09:00';
+
+// These show on a lock screen, so none says what kind of document it is.
+const WORDS = {
+  issued: {title: 'Document to sign', body: 'A document is waiting for your signature.'},
+  nearlyDue: {title: 'Document due soon', body: 'A document still needs your signature.'},
+  withdrawn: {title: 'Document withdrawn', body: 'You no longer need to sign it.'},
+};
+
+type Addressed = Pick<IssuedDocument, 'id' | 'driverId'>;
+
+export function tellDriver(tx: Db, {id, driverId}: Addressed, news: keyof typeof WORDS, now: Date) {
+  return notify(
+    tx,
+    [{...WORDS[news], personId: driverId, kind: 'document', subject: 'document', subjectId: id}],
+    now,
+  );
+}
+
+export const remindOfDueDate: Job<{documentId: string}> = {
+  name: 'remind-of-document',
+  run: ({documentId}, {db, clock}) =>
+    db.transaction(async tx => {
+      const now = clock();
+      const document = await tx.first<Addressed>(sql`
+        update documents set reminded_at = ${now}
+        where id = ${documentId} and reminded_at is null and ${AWAITS_SIGNATURE}
+        returning id, driver_id`);
+      if (document) await tellDriver(tx, document, 'nearlyDue', now);
+    }),
+};
+
+/** For the morning before the due date. A document issued after that has only just been announced. */
+export async function scheduleReminder(
+  tx: Db,
+  {caller, now}: Act,
+  documentId: string,
+  dueDate: string,
+) {
+  const runAt = instantIn(caller.timezone, {date: addDays(dueDate, -1), time: REMINDER_TIME});
+  if (runAt > now) await enqueue(tx, remindOfDueDate, [{payload: {documentId}, runAt}]);
+}
