@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {use, useMemo} from 'react';
+import {View} from 'react-native';
 import {PrivacyScreen} from '@/features/account';
 import {SignInScreen} from '@/features/sign-in';
 import {SessionContext, useMe} from '@/shared/auth';
@@ -56,5 +57,9 @@ function SignedInScreens() {
 }
 
 export function Screens() {
-  return use(SessionContext) ? <SignedInScreens /> : <SignedOutScreens />;
+  return (
+    <View role="main" className="flex-1">
+      {use(SessionContext) ? <SignedInScreens /> : <SignedOutScreens />}
+    </View>
+  );
 }

@@ -30,7 +30,7 @@ function TabButton({tab, selected, onPress}: TabButtonProps) {
       aria-selected={selected}
       aria-label={count > 0 ? `${name}, ${count} waiting` : name}
       onPress={onPress}
-      className="min-h-[60px] min-w-12 shrink grow items-center justify-center gap-0.5">
+      className="min-h-[60px] min-w-[18%] shrink grow items-center justify-center gap-0.5">
       <View>
         <Icon as={icon} size={24} tone={tone} />
         <View className="absolute -top-1.5 left-3.5 w-12 items-start">

@@ -7,13 +7,13 @@ let phone: TestPhone;
 
 /** One run of the app. Answers what it found cached at its start, by name. */
 async function run(
-  use: (client: QueryClient) => Promise<unknown> = async () => {},
+  visit: (client: QueryClient) => Promise<unknown> = async () => {},
   version = '1.0.0',
 ) {
   const client = new QueryClient();
   const stop = await persistCache(client, phone.device.storage, version);
   const found = client.getQueriesData({}).map(([key, data]) => [String(key), data]);
-  await use(client);
+  await visit(client);
   await stop();
   client.clear();
   return Object.fromEntries(found);

@@ -14,6 +14,7 @@ import {
   type RouteResponse,
   type Topic,
 } from '@vanside/contract';
+import type {InferType, Schema} from 'yup';
 import type {Api} from './client';
 
 declare module '@tanstack/react-query' {
@@ -29,8 +30,8 @@ declare module '@tanstack/react-query' {
 
 export const CACHE_LIFE_MS = 14 * DAY_MS;
 
-export type PagedRoute = Route & {response: {__outputType: Page<unknown>}};
-export type PageOf<R extends PagedRoute> = R['response']['__outputType'];
+export type PagedRoute = Omit<Route, 'response'> & {response: Schema<Page<unknown>>};
+export type PageOf<R extends PagedRoute> = InferType<R['response']>;
 
 /** How a route's answers are kept fresh and stored, for a query with a `queryFn` of its own. */
 export function cachingOf({topics = []}: Route, persist = true) {
