@@ -6,5 +6,9 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   cacheVersion: process.env.VANSIDE_SERVER_URL ?? 'unset',
 });
 
-// NativeWind's default rem is 14 on phones and 16 in a browser.
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  // NativeWind's default rem is 14 on phones and 16 in a browser.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
