@@ -30,7 +30,7 @@ export function createSocketOpener(system: PhoneSystem): SocketOpener {
 
     // A browser cannot set a header here, so the dev server moves this into one.
     const socket = new WebSocket(url, ['bearer', accessToken]);
-    const stopWatching = watch(system, 'airplane', () => socket.close());
+    const stopWatching = watch(system, 'airplane', airplane => airplane && socket.close());
     socket.onopen = () => listeners.onOpen();
     socket.onmessage = ({data}) => listeners.onMessage(String(data));
     socket.onclose = ({code}) => {
