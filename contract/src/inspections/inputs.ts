@@ -13,9 +13,11 @@ import {
 } from '../core';
 import {DEFECT_RESOLUTIONS, INSPECTION_ITEMS, ITEM_RESULTS, itemsInWords} from './checklist';
 
+export const VAN_ID_CHARS = 40;
+
 /** The rules that the form, which holds photos, shares with the API, which takes their keys. */
 export const inspectionFields = {
-  vanId: textField('The van', 40),
+  vanId: textField('The van', VAN_ID_CHARS),
   odometer: wholeField('The odometer', 0, 9_999_999).required('Enter the odometer reading.'),
   result: choiceField('The result', ITEM_RESULTS).required('Choose Pass or Fail.'),
   note: textField('The note', limits.noteChars)

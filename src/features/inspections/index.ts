@@ -1,4 +1,12 @@
+import {DRIVERS, ROLES} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {inspectionCourier} from './model/courier';
+import {useOpenInspectionCount} from './model/useFailedInspections';
+import {KeepVansAtHand} from './model/useVan';
+import {InspectionHistoryScreen} from './ui/InspectionHistoryScreen';
+import {InspectionReportScreen} from './ui/InspectionReportScreen';
+import {InspectionScreen} from './ui/InspectionScreen';
+import {InspectionsPanel} from './ui/review/InspectionsPanel';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -8,4 +16,20 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const inspections: Feature = {};
+export const inspections: Feature = {
+  screens: {
+    Inspection: {component: InspectionScreen, roles: DRIVERS},
+    InspectionReport: {component: InspectionReportScreen, roles: ROLES},
+    InspectionHistory: {component: InspectionHistoryScreen, roles: ROLES},
+  },
+  reviewPanels: {
+    inspections: {
+      label: 'Inspections',
+      noun: 'inspection',
+      component: InspectionsPanel,
+      useCount: useOpenInspectionCount,
+    },
+  },
+  couriers: {inspection: inspectionCourier},
+  WhileSignedIn: KeepVansAtHand,
+};

@@ -1,0 +1,53 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type {ReactNode} from 'react';
+import {Banner} from '@/components/ui/banner';
+import {Button} from '@/components/ui/button';
+import {ProgressBar} from '@/components/ui/progress-bar';
+import {useToast} from '@/components/ui/toast';
+import type {QueuedInspection} from '@/entities/inspection';
+import {messageOf} from '@/shared/api';
+import {useSession} from '@/shared/auth';
+import {useFleetClock} from '@/shared/lib';
+import {Screen} from '@/shared/ui/Screen';
+import {checklistOf} from '../../model/courier';
+import {vanInWords} from '../../model/words';
+import {ReportBody} from './ReportBody';
+
+interface QueuedReportProps {
+  queued: QueuedInspection;
+  actions: ReactNode;
+  onEdit: (refused: QueuedInspection) => Promise<void>;
+}
+
+export function QueuedReport({queued, actions, onEdit}: QueuedReportProps) {
+  const {clientId, payload, parkedReason, progress} = queued;
+  const {outbox} = useSession();
+  const clock = useFleetClock();
+  const toast = useToast();
+  const edit = () => onEdit(queued).catch(error => toast(messageOf(error), {tone: 'danger'}));
+
+  return (
+    <Screen
+      title="Inspection"
+      subtitle={`${vanInWords(payload.vanId)} · ${clock.dayAndTimeOf(payload.performedAt)}`}
+      actions={actions}
+      footer={!!parkedReason && <Button label="Edit and send again" onPress={edit} />}>
+      {parkedReason ? (
+        <Banner
+          tone="danger"
+          title="Not sent"
+          message={parkedReason}
+          action={{label: 'Retry', onPress: () => outbox.retry(clientId)}}
+        />
+      ) : (
+        <Banner
+          icon={CloudUpload}
+          title="Saved on this phone"
+          message="It will send by itself as soon as there is a signal."
+        />
+      )}
+      {progress !== undefined && <ProgressBar label="Sending photos" value={progress} />}
+      <ReportBody odometer={payload.odometer} entries={checklistOf(queued)} />
+    </Screen>
+  );
+}
