@@ -1,4 +1,11 @@
+import {DRIVERS, STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {bagOrderCourier} from './model/courier';
+import {KeepBagTypesAtHand} from './model/useBagTypes';
+import {useOpenOrderCount} from './model/useOpenOrders';
+import {BagOrderScreen} from './ui/order/BagOrderScreen';
+import {BagOrdersPanel} from './ui/review/BagOrdersPanel';
+import {BagTypesScreen} from './ui/types/BagTypesScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -7,4 +14,19 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const bagOrders: Feature = {};
+export const bagOrders: Feature = {
+  screens: {
+    BagOrder: {component: BagOrderScreen, roles: DRIVERS},
+    BagTypes: {component: BagTypesScreen, roles: STAFF},
+  },
+  reviewPanels: {
+    'bag-orders': {
+      label: 'Bag orders',
+      noun: 'bag order',
+      component: BagOrdersPanel,
+      useCount: useOpenOrderCount,
+    },
+  },
+  couriers: {'bag-order': bagOrderCourier},
+  WhileSignedIn: KeepBagTypesAtHand,
+};

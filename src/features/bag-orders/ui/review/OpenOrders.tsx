@@ -1,0 +1,93 @@
+import {countOf, limits} from '@vanside/contract';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/ui/button';
+import {ChipGroup} from '@/components/ui/chip';
+import {Input} from '@/components/ui/input';
+import {SectionTitle} from '@/components/ui/section-title';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {PagedList} from '@/shared/ui/PagedList';
+import {useOpenOrders} from '../../model/useOpenOrders';
+import {OpenOrderRow} from './OpenOrderRow';
+import {TotalsCard} from './TotalsCard';
+
+/** The chosen wave keeps its chip after its last order is fulfilled. */
+function waveChoices(waves: string[], chosen?: string) {
+  return [...new Set([undefined, ...waves, chosen])].map(value => ({
+    value,
+    label: value ? `Wave ${value}` : 'All',
+  }));
+}
+
+export function OpenOrders({switcher}: {switcher: ReactNode}) {
+  const {orders, pickList, wave, selected, beingFulfilled, ...desk} = useOpenOrders();
+  const waves = waveChoices(pickList?.waves ?? [], wave);
+  const hasOrders = orders.items.length > 0;
+
+  const header = (
+    <>
+      {switcher}
+      {(hasOrders || !!wave) && (
+        <TotalsCard title="Pick list" totals={pickList}>
+          {waves.length > 1 && (
+            <ChipGroup wrap label="Wave" options={waves} value={wave} onChange={desk.setWave} />
+          )}
+        </TotalsCard>
+      )}
+      {hasOrders && (
+        <SectionTitle
+          title="Oldest first"
+          action={{
+            label: desk.areAllSelected ? 'Select none' : 'Select all',
+            onPress: desk.toggleAll,
+          }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={orders}
+        keyOf={order => order.id}
+        onRefresh={desk.refresh}
+        header={header}
+        empty={
+          <EmptyState
+            icon={ShoppingBag}
+            title="No orders waiting"
+            message="New orders appear here as drivers place them."
+          />
+        }
+        renderItem={order => (
+          <OpenOrderRow
+            order={order}
+            isSelected={selected.includes(order.id)}
+            isBusy={beingFulfilled.includes(order.id)}
+            onSelect={isSelected => desk.select(order.id, isSelected)}
+            onFulfill={() => desk.fulfillOne(order.id)}
+          />
+        )}
+      />
+      {selected.length > 0 && (
+        <View className="gap-3 border-t border-line bg-card px-5 py-3">
+          <Input
+            hideLabel
+            label="Note"
+            placeholder="Note, such as where to collect (optional)"
+            maxLength={limits.noteChars}
+            value={desk.note}
+            onChangeText={desk.setNote}
+          />
+          <Button
+            label={`Mark ${countOf(selected.length, 'order')} fulfilled`}
+            busy={beingFulfilled.length > 0}
+            onPress={desk.fulfillSelected}
+          />
+        </View>
+      )}
+    </>
+  );
+}
