@@ -1,4 +1,6 @@
+import {STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {FleetSettingsScreen} from './ui/FleetSettingsScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const fleet: Feature = {};
+export const fleet: Feature = {
+  screens: {FleetSettings: {component: FleetSettingsScreen, roles: STAFF}},
+};

@@ -1,4 +1,6 @@
+import House from 'lucide-react-native/icons/house';
 import type {Feature} from '@/shared/navigation';
+import {HomeScreen} from './ui/HomeScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,4 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const home: Feature = {};
+export const home: Feature = {tabs: {Home: {component: HomeScreen, icon: House}}};

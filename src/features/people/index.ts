@@ -1,4 +1,6 @@
+import {STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {PersonScreen} from './ui/PersonScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,4 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const people: Feature = {};
+export const people: Feature = {screens: {Person: {component: PersonScreen, roles: STAFF}}};

@@ -1,4 +1,6 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type {Feature} from '@/shared/navigation';
+import {RosterScreen} from './ui/RosterScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,4 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const roster: Feature = {};
+export const roster: Feature = {tabs: {Roster: {component: RosterScreen, icon: UsersRound}}};

@@ -1,0 +1,69 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {assignmentBody, dateField, routes, type AssignmentBody} from '@vanside/contract';
+import {useEffect} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useToast} from '@/components/ui/toast';
+import {showErrorOnForm, useOnlineAction, usePages, useRead} from '@/shared/api';
+import type {DriverDay} from './driverDay';
+import {useWarningCheck} from './useWarningCheck';
+
+const resolver = yupResolver(assignmentBody.shape({date: dateField('The day').required()}));
+
+const valuesOf = ({date, route}: DriverDay) => ({
+  date,
+  routeCode: route?.routeCode ?? '',
+  station: route?.station ?? '',
+  shiftStart: route?.shiftStart ?? '',
+  wave: route?.wave ?? '',
+  vanId: route?.vanId ?? '',
+  staging: route?.staging ?? '',
+});
+
+/** What is worth knowing about the driver's day before anything is typed. */
+function useCautions({driver, route}: DriverDay, date: string): string[] {
+  const {id} = driver;
+  const {data} = useRead(routes.getAssignmentWarnings, {params: {id, date}}, {persist: false});
+  const upcoming = usePages(routes.listUpcomingAssignments, {params: {id}});
+  const replaced = !route && upcoming.items.find(assignment => assignment.date === date);
+  return [
+    ...(data?.warnings.map(({message}) => message) ?? []),
+    ...(replaced ? [`This replaces ${replaced.routeCode}, their route that day.`] : []),
+  ];
+}
+
+export function useAssignForm(day: DriverDay, onSaved: () => void) {
+  const {driver} = day;
+  const toast = useToast();
+  const passesWarnings = useWarningCheck();
+  const form = useForm({resolver, defaultValues: valuesOf(day)});
+  const params = {id: driver.id, date: useWatch({control: form.control, name: 'date'})};
+  const {data: suggestions} = useRead(
+    routes.getAssignmentSuggestions,
+    {params},
+    {persist: false, keepPrevious: true},
+  );
+
+  // Most fleets work from one station.
+  const usualStation = suggestions?.stations[0];
+  useEffect(() => {
+    if (usualStation && !form.getValues('station')) form.setValue('station', usualStation);
+  }, [form, usualStation]);
+
+  const saving = useOnlineAction(
+    async (api, body: AssignmentBody) => {
+      if (!(await passesWarnings(params, body))) return;
+      await api.call(routes.assignRoute, {params, body});
+      toast(day.route ? 'Route saved' : `${body.routeCode} assigned to ${driver.name}`);
+      onSaved();
+    },
+    {action: 'Saving a route', onError: error => showErrorOnForm(form, error)},
+  );
+
+  return {
+    form,
+    suggestions,
+    cautions: useCautions(day, params.date),
+    isSaving: saving.isPending,
+    save: form.handleSubmit(({date: _, ...body}) => saving.mutate(body)),
+  };
+}

@@ -1,0 +1,43 @@
+import {countOf, type Today} from '@vanside/contract';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import {Badge} from '@/components/ui/badge';
+import {Banner} from '@/components/ui/banner';
+import {Button} from '@/components/ui/button';
+import {Card} from '@/components/ui/card';
+import {IconTile} from '@/components/ui/icon-tile';
+import {ListRow} from '@/components/ui/list-row';
+import {useNavigate} from '@/shared/navigation';
+import {useInspectionStatus} from '../model/useInspectionStatus';
+
+/** Without `day`, which a phone with no signal may lack, an inspection can still be made. */
+export function InspectionCard({day}: {day?: Today}) {
+  const {open} = useNavigate();
+  const {label, tone, detail} = useInspectionStatus(day?.inspection);
+  const isDue = label === 'Due';
+
+  return (
+    <Card aria-label="Vehicle inspection">
+      <ListRow
+        leading={<IconTile icon={ClipboardCheck} tone={tone} />}
+        title="Vehicle inspection"
+        subtitle={detail}
+        trailing={<Badge label={label} tone={tone} />}
+        onPress={isDue ? undefined : () => open(label === 'Not sent' ? 'Outbox' : 'Inspection')}
+      />
+      {isDue && !!day?.vanDefects && (
+        <Banner
+          tone="caution"
+          message={`Your van has ${countOf(day.vanDefects, 'open defect')}.`}
+        />
+      )}
+      {isDue && (
+        <Button
+          size="medium"
+          variant={day?.assignment ? 'primary' : 'outline'}
+          label="Start inspection"
+          onPress={() => open('Inspection')}
+        />
+      )}
+    </Card>
+  );
+}
