@@ -1,6 +1,8 @@
 import {object, type InferType} from 'yup';
 import {ABSENCE_TYPES, assignmentSchema} from '../assignments';
 import {DRIVERS, aDate, aNumber, anId, anInstant, oneOf, route} from '../core';
+import {DOCUMENT_KINDS} from '../documents';
+import {TIERS} from '../scores';
 
 const todaySchema = object({
   date: aDate,
@@ -12,7 +14,7 @@ const todaySchema = object({
   score: object({
     weekStart: aDate,
     overall: aNumber,
-    tier: oneOf(['Fantastic', 'Great', 'Fair', 'Poor']),
+    tier: oneOf(TIERS),
     /** Against the week before, when that has a score. */
     change: aNumber.nullable(),
   }).nullable(),
@@ -20,7 +22,7 @@ const todaySchema = object({
   toSign: object({
     count: aNumber,
     id: anId,
-    kind: oneOf(['WriteUp', 'CorrectiveAction']),
+    kind: oneOf(DOCUMENT_KINDS),
     dueDate: aDate.nullable(),
   }).nullable(),
   /** How many recent safety events the driver has yet to review, and the latest of them. */

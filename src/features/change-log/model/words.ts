@@ -37,7 +37,7 @@ function actorOf({action, actorKind, actorName}: LoggedChange): string {
   return actorKind === 'key' ? `${actorName} (key)` : actorName;
 }
 
-export function changeInWords(change: LoggedChange) {
+export function logEntryInWords(change: LoggedChange) {
   const {action, subjectName, fields, role} = change;
   const changed = fields.map(field =>
     field === 'role' && role ? `Role is now ${role}` : FIELD_NAMES[field],

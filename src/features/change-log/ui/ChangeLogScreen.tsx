@@ -18,7 +18,7 @@ import {useFleetClock} from '@/shared/lib';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
-import {changeInWords} from '../model/words';
+import {logEntryInWords} from '../model/words';
 
 const TILES: Record<ChangeAction, {icon: LucideIcon; tone?: Tone}> = {
   'person.added': {icon: UserRoundPlus, tone: 'good'},
@@ -35,7 +35,7 @@ const TILES: Record<ChangeAction, {icon: LucideIcon; tone?: Tone}> = {
 
 function ChangeRow({change}: {change: LoggedChange}) {
   const clock = useFleetClock();
-  const {headline, detail, actor} = changeInWords(change);
+  const {headline, detail, actor} = logEntryInWords(change);
   return (
     <ListRow leading={<IconTile {...TILES[change.action]} />} title={headline} subtitle={detail}>
       <Text variant="caption" className="pt-0.5">

@@ -1,4 +1,5 @@
 import {MINUTE_MS, countOf, dateInWords, type Today} from '@vanside/contract';
+import {changeInWords} from '@/entities/score';
 
 export function greeting(name: string, time: string): string {
   const [firstName] = name.split(/\s/);
@@ -16,11 +17,8 @@ export function timeUntilShift(msToGo: number): string {
   return `Starts in ${parts.filter(Boolean).join(' ')}`;
 }
 
-export function scoreTrend({change, weekStart}: NonNullable<Today['score']>): string {
-  if (change === null) return `Week of ${dateInWords(weekStart)}`;
-  if (change === 0) return 'Same as last week';
-  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} from last week`;
-}
+export const scoreTrend = ({change, weekStart}: NonNullable<Today['score']>) =>
+  change === null ? `Week of ${dateInWords(weekStart)}` : changeInWords(change);
 
 export function documentsToSign(
   {count, kind, dueDate}: NonNullable<Today['toSign']>,
