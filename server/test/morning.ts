@@ -10,7 +10,7 @@ export async function reportCrackedMirror(driver: Driver, vanId: string) {
   const items = INSPECTION_ITEMS.map(item =>
     item === 'mirrors' ? {item, ...fail} : {item, result: 'Pass' as const},
   );
-  return driver.call(routes.createInspection, {
+  return driver.call(routes.submitInspection, {
     body: {clientId: randomUUID(), odometer: 48_312, vanId, items},
   });
 }

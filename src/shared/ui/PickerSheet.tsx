@@ -24,6 +24,8 @@ interface OptionListProps<Value extends string> {
   query?: QueryState<unknown>;
   value?: Value | null;
   searchPlaceholder?: string;
+  /** Shown when there are no options at all. */
+  empty?: ReactNode;
   onPick: (value: NoInfer<Value>) => void;
 }
 
@@ -32,16 +34,17 @@ function OptionList<Value extends string>({
   query,
   value,
   searchPlaceholder,
+  empty = <EmptyState title="Nothing to choose from yet" />,
   onPick,
 }: OptionListProps<Value>) {
   const [search, setSearch] = useState('');
   const matches = options.filter(({label, description}) =>
     matchesSearch(search, label, description),
   );
-  const empty = search ? (
+  const nothing = search ? (
     <EmptyState icon={Search} title="No matches" message="Check the spelling, or type less." />
   ) : (
-    <EmptyState title="Nothing to choose from yet" />
+    empty
   );
 
   return (
@@ -51,7 +54,7 @@ function OptionList<Value extends string>({
         data={matches}
         keyExtractor={option => option.value}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={query ? <QueryView query={query}>{() => empty}</QueryView> : empty}
+        ListEmptyComponent={query ? <QueryView query={query}>{() => nothing}</QueryView> : nothing}
         renderItem={({item: option, index}) => (
           <CardRow first={index === 0}>
             <ListRow
