@@ -1,9 +1,10 @@
 import {array, object, type InferType} from 'yup';
 import {choiceField, dateField, flagField, idField, limits, textField} from '../core';
+import {clearable} from '../core/clearable';
 import {bagCountsField} from './counts';
 import {BAG_DRAWINGS} from './schemas';
 
-const note = textField('The note', limits.noteChars).nullable();
+const note = clearable(textField('The note', limits.noteChars));
 
 export const bagOrderBody = object({
   clientId: idField('The client id').required('The client id is missing.'),
@@ -32,7 +33,7 @@ export type BagPeriod = InferType<typeof bagPeriodQuery>;
 
 const NAME_MISSING = 'Give the bag a name.';
 const name = textField('The name', 40).min(1, NAME_MISSING);
-const description = textField('The description', 60).nullable();
+const description = clearable(textField('The description', 60));
 const drawing = choiceField('The drawing', BAG_DRAWINGS);
 
 export const bagTypeBody = object({

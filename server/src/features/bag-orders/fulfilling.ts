@@ -36,7 +36,7 @@ export async function fulfillOrders(tx: Db, caller: Caller, {ids, note}: Fulfilm
   const orders = await tx.all<BagOrder>(sql`
     update bag_orders bag_order
     set status = 'Fulfilled', fulfilled_at = ${now}, fulfiller_id = ${caller.personId},
-      fulfiller_note = ${note || null}
+      fulfiller_note = ${note}
     where id = any(${ids}) and ${inScope(caller, 'bag_order')} and ${isOpen}
     returning ${orderColumns}`);
   await tellDrivers(tx, caller, orders, 'Your bags are ready', now);

@@ -17,7 +17,7 @@ function insertOrder(db: Db, caller: Caller, {clientId, counts, note}: NewBagOrd
   return db.first<BagOrder>(sql`
     insert into bag_orders as bag_order (fleet_id, driver_id, client_id, counts, note, created_at, lines)
     select ${caller.fleetId}, ${caller.personId}, ${clientId}, jsonb_object_agg(key, count),
-      ${note || null}, ${now},
+      ${note}, ${now},
       jsonb_agg(
         jsonb_build_object('key', key, 'name', name, 'drawing', drawing, 'count', count)
         order by position) filter (where count <> '0')

@@ -49,9 +49,11 @@ export const handlers = [
 
   handle(routes.listBagTypes, async ({caller}, {db}) => ({items: await listBagTypes(db, caller)})),
 
-  handle(routes.addBagType, ({caller, body}, {db}) => addBagType(db, caller, body)),
+  handle(routes.addBagType, ({caller, body, now}, {db}) =>
+    db.transaction(tx => addBagType(tx, caller, body, now)),
+  ),
 
   handle(routes.changeBagType, ({caller, params, body, now}, {db}) =>
-    changeBagType(db, caller, params.key, body, now),
+    db.transaction(tx => changeBagType(tx, caller, params.key, body, now)),
   ),
 ];
