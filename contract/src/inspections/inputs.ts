@@ -15,6 +15,8 @@ import {DEFECT_RESOLUTIONS, INSPECTION_ITEMS, ITEM_RESULTS, itemsInWords} from '
 
 export const VAN_ID_CHARS = 40;
 
+const NO_PHOTO = 'Add a photo of the problem.';
+
 /** The rules that the form, which holds photos, shares with the API, which takes their keys. */
 export const inspectionFields = {
   vanId: textField('The van', VAN_ID_CHARS),
@@ -26,12 +28,12 @@ export const inspectionFields = {
   photosOf: <Photo>(photo: ISchema<Photo>) =>
     array(photo)
       .typeError('The photos must be a list.')
-      .default([])
+      .nullable()
       .max(
         limits.photosPerInspectionItem,
         `An item can have at most ${limits.photosPerInspectionItem} photos.`,
       )
-      .when('result', {is: 'Fail', then: photos => photos.min(1, 'Add a photo of the problem.')}),
+      .when('result', {is: 'Fail', then: photos => photos.required(NO_PHOTO).min(1, NO_PHOTO)}),
 };
 
 const NOT_AN_ITEM = 'Each entry must have an item and a result.';
@@ -40,7 +42,7 @@ const checkedItem = object({
   item: choiceField('The item', INSPECTION_ITEMS).required(NOT_AN_ITEM),
   result: inspectionFields.result,
   note: inspectionFields.note,
-  photoKeys: inspectionFields.photosOf(idField('A photo key').required()).optional(),
+  photoKeys: inspectionFields.photosOf(idField('A photo key').required()),
 })
   .typeError(NOT_AN_ITEM)
   .required(NOT_AN_ITEM);

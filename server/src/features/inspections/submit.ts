@@ -24,7 +24,12 @@ interface Timing {
 
 function inChecklistOrder({items}: NewInspection): Inspection['items'] {
   return items
-    .map(({item, result, note, photoKeys = []}) => ({item, result, note: note || null, photoKeys}))
+    .map(({item, result, note, photoKeys}) => ({
+      item,
+      result,
+      note: note || null,
+      photoKeys: photoKeys ?? [],
+    }))
     .sort((a, b) => INSPECTION_ITEMS.indexOf(a.item) - INSPECTION_ITEMS.indexOf(b.item));
 }
 

@@ -7,6 +7,7 @@ import {
   type Inspection,
 } from '@vanside/contract';
 import type {QueuedInspection} from '@/entities/inspection';
+import type {ThreadAddress} from '@/entities/message';
 import {hasStatus, readOptions, updateCached} from '@/shared/api';
 import type {Courier, NewItem} from '@/shared/outbox';
 import type {DeliveryTools} from '@/shared/outbox/items';
@@ -21,7 +22,7 @@ export function checklistOf({payload, photos}: QueuedInspection) {
 }
 
 /** A message holds one photo, so a fault's note goes with the first of its photos. */
-function faultsAsMessages(queued: QueuedInspection, driverId: string): NewItem[] {
+function faultsAsMessages(queued: QueuedInspection, thread: ThreadAddress): NewItem[] {
   const {vanId, date} = queued.payload;
   const van = vanId ? `van ${vanId}` : 'my van';
 
@@ -33,7 +34,7 @@ function faultsAsMessages(queued: QueuedInspection, driverId: string): NewItem[]
         `(Sent here because I already have an inspection for ${dateInWords(date)}.)`;
       return photos.map((photo, index) => ({
         kind: 'message',
-        payload: {driverId, kind: 'Dispatch', body: index === 0 ? report : ''},
+        payload: {...thread, body: index === 0 ? report : ''},
         photos: [photo],
       }));
     });
@@ -76,7 +77,7 @@ export const inspectionCourier: Courier<'inspection'> = {
     } catch (error) {
       if (!hasStatus(error, 409)) throw error;
       await remember(inspectionSchema.cast(error.body.inspection), tools);
-      return faultsAsMessages(queued, tools.me.id);
+      return faultsAsMessages(queued, {driverId: tools.me.id, kind: 'Dispatch'});
     }
   },
 };

@@ -18,7 +18,7 @@ export const inspectionForm = object({
       item: mixed<InspectionItem>().defined(),
       result: inspectionFields.result,
       note: inspectionFields.note.defined(),
-      photos: inspectionFields.photosOf(mixed<KeptFile>().defined()),
+      photos: inspectionFields.photosOf(mixed<KeptFile>().defined()).required(),
     }),
   ).defined(),
 });
