@@ -1,7 +1,7 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {CardRow} from '@/components/ui/card';
 import {Icon} from '@/components/ui/icon';
 import {ListRow} from '@/components/ui/list-row';
@@ -25,7 +25,7 @@ interface OptionListProps<Value extends string> {
   value?: Value | null;
   searchPlaceholder?: string;
   /** Shown when there are no options at all. */
-  empty?: ReactNode;
+  empty?: ReactElement;
   onPick: (value: NoInfer<Value>) => void;
 }
 
