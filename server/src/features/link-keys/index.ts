@@ -1,5 +1,7 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export {findLinkCaller} from './queries';
+export {createLinkKey} from './lifecycle';
+export {findLinkCaller, listLinkKeys} from './queries';
 
-export const linkKeys: Feature = {handlers: []};
+export const linkKeys: Feature = {handlers};
