@@ -10,6 +10,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
+  /** For a secondary row of chips, directly under a filled row. */
+  outlined?: boolean;
   icon?: LucideIcon;
   count?: number;
   role?: 'button' | 'radio' | 'checkbox';
@@ -19,13 +21,15 @@ interface ChipProps {
 export function Chip({
   label,
   selected = false,
+  outlined = false,
   icon,
   count = 0,
   role = 'button',
   ...props
 }: ChipProps) {
   const tone = selected ? 'onAction' : 'ink';
-  const ground = selected ? 'bg-action' : 'bg-line';
+  const unselectedBackground = outlined ? 'border border-line bg-card' : 'bg-line';
+  const background = selected ? 'bg-action' : unselectedBackground;
   return (
     <Pressable
       role={role}
@@ -33,7 +37,7 @@ export function Chip({
       className="min-w-12 max-w-full py-1.5"
       {...props}>
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-[15px] py-1 ${ground}`}>
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-[15px] py-1 ${background}`}>
         {icon && <Icon as={icon} size={16} tone={tone} />}
         <Text variant="label" tone={tone} className="shrink">
           {label}
