@@ -1,7 +1,7 @@
 import {test as base, expect, type Page} from '@playwright/test';
 import {findChromium} from './chromium';
 import {onPageError} from './page-errors';
-import {phoneOpener, type OpenPhone} from './phone';
+import {createPhoneOpener, type OpenPhone} from './phone';
 import {testServer, type Fleet, type TestServer} from './server';
 import type {Stack} from './stack';
 
@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures>({
   async openPhone({browser, stack, pageErrors}, use) {
     const pages: Page[] = [];
     await use(
-      phoneOpener(browser, stack, page => {
+      createPhoneOpener(browser, stack, page => {
         pages.push(page);
         onPageError(page, error => pageErrors.push(error));
       }),

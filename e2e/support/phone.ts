@@ -1,4 +1,4 @@
-import {expect, type Browser, type Page} from '@playwright/test';
+import {expect, type Browser, type Page, type Route} from '@playwright/test';
 import type {Preferences} from '@/shared/auth/preferences';
 import type {PermissionName, PermissionState} from '@/shared/device';
 import {devServerClient} from '../../dev/preview/dev-server-client';
@@ -13,6 +13,8 @@ export interface PhoneOptions {
   largestText?: boolean;
   /** Those not named are granted. */
   permissions?: Partial<SystemState['permissions']>;
+  /** Handles every request, from the first page load on. */
+  interceptRequest?: (route: Route) => unknown;
 }
 
 const PHONE_NAME = 'test';
@@ -69,12 +71,13 @@ export type Phone = Page & ReturnType<typeof screenActions> & ReturnType<typeof 
 /** Opens the app on a new phone, signed in as `person` when there is one. */
 export type OpenPhone = (person?: {phone: string}, options?: PhoneOptions) => Promise<Phone>;
 
-export function phoneOpener(
+export function createPhoneOpener(
   browser: Browser,
   stack: Stack,
   onPage: (page: Page) => void,
 ): OpenPhone {
-  return async (person, {width = 390, height = 844, dark, largestText, permissions} = {}) => {
+  return async (person, options = {}) => {
+    const {width = 390, height = 844, dark, largestText, permissions, interceptRequest} = options;
     const state: Partial<SystemState> = {
       tokens: person ? await devServerClient(stack.serverUrl).signIn(person.phone) : null,
       permissions: {
@@ -97,6 +100,7 @@ export function phoneOpener(
       permissions: ['clipboard-read', 'clipboard-write'],
       storageState: {cookies: [], origins: [{origin: stack.previewUrl, localStorage}]},
     });
+    if (interceptRequest) await context.route('**', interceptRequest);
     const page = await context.newPage();
     onPage(page);
     await page.goto(`${stack.previewUrl}/phone.html?name=${PHONE_NAME}`);
