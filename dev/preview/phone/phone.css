@@ -13,6 +13,12 @@ body,
   scrollbar-width: none;
 }
 
+/* Matches a native multiline TextInput, which grows with its text and has no focus outline. */
+textarea {
+  field-sizing: content;
+  outline: none;
+}
+
 /* A page cannot set env(safe-area-inset-*), so whatever measures it is given a phone's values. */
 [style*='safe-area-inset-top'] {
   padding-top: 36px !important;
