@@ -1,22 +1,24 @@
 import type {InferType, Schema} from 'yup';
 import type {LinkScope, Role} from './roles';
 
-/** A kind of data that can change. The live socket names these, and the app refetches by them. */
-export type Topic =
-  | 'assignments'
-  | 'bag-orders'
-  | 'bag-types'
-  | 'change-log'
-  | 'connections'
-  | 'documents'
-  | 'fleet'
-  | 'inspections'
-  | 'notifications'
-  | 'people'
-  | 'requests'
-  | 'safety-events'
-  | 'scores'
-  | 'threads';
+/** The kinds of data that can change. The live socket names these, and the app refetches by them. */
+export const TOPICS = [
+  'assignments',
+  'bag-orders',
+  'bag-types',
+  'change-log',
+  'connections',
+  'documents',
+  'fleet',
+  'inspections',
+  'notifications',
+  'people',
+  'requests',
+  'safety-events',
+  'scores',
+  'threads',
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 /** Anyone, signed-in people with one of these roles, or a link key with this scope. */
 export type Access = 'public' | readonly Role[] | {readonly scope: LinkScope};

@@ -1,4 +1,7 @@
 import type {Feature} from '../../platform/feature';
+import {sweepDeletedAccount} from './deletion';
 import {handlers} from './routes';
 
-export const account: Feature = {handlers};
+export {deleteAccount} from './deletion';
+
+export const account: Feature = {handlers, jobs: [sweepDeletedAccount]};

@@ -1,6 +1,7 @@
 import {routes} from '@vanside/contract';
 import {handle} from '../../platform/http';
 import {announceChange, only} from '../../platform/live';
+import {deleteAccount} from './deletion';
 import {readMe, savePushToken, saveToggles} from './queries';
 
 export const handlers = [
@@ -15,5 +16,9 @@ export const handlers = [
       }
       return readMe(tx, caller, now);
     }),
+  ),
+
+  handle(routes.deleteMe, ({caller, now}, {db, settings: {secret}}) =>
+    db.transaction(tx => deleteAccount(tx, caller, caller.personId, {secret, now})),
   ),
 ];

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {blankerFor} from './blanking';
+import {createRedactor} from './redaction';
 
-const blank = (name, text, phone = '+12065550142') =>
-  blankerFor({name, phone})(text).replaceAll('[removed]', '#');
+const redact = (name, text, phone = '+12065550142') =>
+  createRedactor({name, phone})(text).replaceAll('[removed]', '#');
 
 test.each([
   ['Maya Chen', "MAYA's van, said Ms. chen", "#'s van, said Ms. #"],
@@ -15,8 +15,8 @@ test.each([
   ["Ana-Lee A. O'Neil", 'A call from O’Neil, or Lee ONeil', 'A call from #, or # #'],
   ['王小明', '今天王小明迟到了', '今天#迟到了'],
   ['(.*) [Sam]', 'Sam was late (twice).', '# was late (twice).'],
-])('the name %s is taken out of "%s"', (name, text, expected) => {
-  expect(blank(name, text)).toBe(expected);
+])('the name %s is redacted from "%s"', (name, text, expected) => {
+  expect(redact(name, text)).toBe(expected);
 });
 
 test.each([
@@ -27,19 +27,19 @@ test.each([
   '+1 (206) 555–0142',
   '1-206-555-0142',
   '555-0142',
-])('the phone is taken out when written as %s', spelling => {
-  expect(blank('Maya Chen', `Call ${spelling} by 9.`)).toBe('Call # by 9.');
+])('the phone is redacted when written as %s', spelling => {
+  expect(redact('Maya Chen', `Call ${spelling} by 9.`)).toBe('Call # by 9.');
 });
 
-test('a number dialled with a leading zero goes whole', () => {
-  expect(blank('Maya Chen', 'Call 07700 900123.', '+447700900123')).toBe('Call #.');
+test('a number dialled with a leading zero is redacted in full', () => {
+  expect(redact('Maya Chen', 'Call 07700 900123.', '+447700900123')).toBe('Call #.');
 });
 
-test('other numbers stay', () => {
+test('other numbers are unchanged', () => {
   const text = 'Package 99555014277 and (206) 555-0143';
-  expect(blank('Maya Chen', text)).toBe(text);
+  expect(redact('Maya Chen', text)).toBe(text);
 });
 
-test('a text stays whole when there is nothing to look for', () => {
-  expect(blank('J.', 'Just late.', null)).toBe('Just late.');
+test('an initial alone redacts nothing', () => {
+  expect(redact('J.', 'Just late.', null)).toBe('Just late.');
 });
