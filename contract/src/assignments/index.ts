@@ -11,8 +11,10 @@ import {
   pageOf,
   pageQuery,
   route,
+  textField,
   wholeField,
 } from '../core';
+import {batchAnswer, batchOf} from '../imports';
 import {
   assignmentBody,
   assignmentSchema,
@@ -104,5 +106,19 @@ export const assignmentRoutes = {
       vanIds: listOf(aString),
     }),
     topics: ['assignments', 'inspections'],
+  }),
+  linkAssignments: route({
+    method: 'PUT',
+    path: '/link/assignments',
+    summary: "Sets drivers' routes. An omitted field keeps its stored value, and null clears it",
+    access: {scope: 'routing'},
+    body: batchOf(
+      object({
+        driverExternalId: textField('The driver ID', 100).required(),
+        date: dateField('The date').required(),
+      }).concat(assignmentBody),
+    ),
+    response: batchAnswer,
+    topics: ['assignments'],
   }),
 };

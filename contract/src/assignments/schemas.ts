@@ -9,6 +9,7 @@ import {
   oneOf,
   textField,
   timeField,
+  timeInWords,
 } from '../core';
 import {clearable} from '../core/clearable';
 
@@ -43,13 +44,25 @@ export const ROUTE_DETAILS = [
 ] as const;
 export type RouteDetails = Pick<Assignment, (typeof ROUTE_DETAILS)[number]>;
 
-export const assignmentBody = object({
-  routeCode: textField('The route code', CODE_CHARS).required('Enter the route code.'),
-  station: textField('The station', PLACE_CHARS).required('Enter the station.'),
-  shiftStart: timeField('The shift start').required('Choose when the shift starts.'),
+/** "CX142 · 9:50 AM · V-218". */
+export const formatRouteSummary = ({routeCode, shiftStart, vanId}: RouteDetails) =>
+  [routeCode, timeInWords(shiftStart), vanId].filter(Boolean).join(' · ');
+
+/** The validation rule of each route detail, shared by forms, files and link batches. */
+export const routeDetailRules = {
+  routeCode: textField('The route code', CODE_CHARS),
+  station: textField('The station', PLACE_CHARS),
+  shiftStart: timeField('The shift start'),
   wave: clearable(textField('The wave', CODE_CHARS)),
   vanId: clearable(textField('The van', CODE_CHARS)),
   staging: clearable(textField('The staging spot', PLACE_CHARS)),
+};
+
+export const assignmentBody = object({
+  ...routeDetailRules,
+  routeCode: routeDetailRules.routeCode.required('Enter the route code.'),
+  station: routeDetailRules.station.required('Enter the station.'),
+  shiftStart: routeDetailRules.shiftStart.required('Choose when the shift starts.'),
 });
 export type AssignmentBody = InferType<typeof assignmentBody>;
 

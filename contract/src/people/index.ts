@@ -11,7 +11,8 @@ import {
   pageQuery,
   route,
 } from '../core';
-import {newPersonBody, personChangeBody, personSchema} from './schemas';
+import {batchAnswer, batchOf} from '../imports';
+import {newPersonBody, personChangeBody, personRules, personSchema} from './schemas';
 
 export * from './authority';
 export * from './schemas';
@@ -69,6 +70,17 @@ export const peopleRoutes = {
     summary: 'Lets a locked-out person ask for a new code',
     access: STAFF,
     params: idParams,
+    topics: ['people'],
+  }),
+  linkPeople: route({
+    method: 'PUT',
+    path: '/link/people',
+    summary: 'Adds, updates or deactivates drivers. A new driver needs a name and a phone',
+    access: {scope: 'roster'},
+    body: batchOf(
+      personChangeBody.omit(['role']).shape({externalId: personRules.externalId.required()}),
+    ),
+    response: batchAnswer,
     topics: ['people'],
   }),
 };

@@ -35,22 +35,24 @@ export const personSchema = object({
 });
 export type Person = InferType<typeof personSchema>;
 
-const name = textField('The name', limits.nameChars).min(1, 'Enter a name.');
-const role = choiceField('The role', ROLES).nonNullable('Choose a role.');
-
-export const newPersonBody = object({
-  name: name.required('Enter a name.'),
-  phone: phoneField().required('Enter a phone number.'),
-  role: role.required('Choose a role.'),
+/** The validation rule of each editable field, shared by forms, files and link batches. */
+export const personRules = {
+  name: textField('The name', limits.nameChars).min(1, 'Enter a name.'),
+  phone: phoneField(),
+  role: choiceField('The role', ROLES).nonNullable('Choose a role.'),
   externalId: clearable(textField('The outside ID', OUTSIDE_ID_CHARS)),
   payrollId: clearable(textField('The payroll ID', OUTSIDE_ID_CHARS)),
+  active: flagField('Active').nonNullable('Active must be true or false.'),
+};
+
+export const newPersonBody = object({
+  name: personRules.name.required('Enter a name.'),
+  phone: personRules.phone.required('Enter a phone number.'),
+  role: personRules.role.required('Choose a role.'),
+  externalId: personRules.externalId,
+  payrollId: personRules.payrollId,
 });
 export type NewPerson = InferType<typeof newPersonBody>;
 
-export const personChangeBody = newPersonBody.shape({
-  name,
-  phone: phoneField(),
-  role,
-  active: flagField('Active').nonNullable('Active must be true or false.'),
-});
+export const personChangeBody = object(personRules);
 export type PersonChange = InferType<typeof personChangeBody>;

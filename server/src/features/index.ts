@@ -1,6 +1,6 @@
 import type {Feature} from '../platform/feature';
 import {account} from './account';
-import {assignments} from './assignments';
+import {assignments, routesImporter} from './assignments';
 import {bagOrders} from './bag-orders';
 import {changeLog} from './change-log';
 import {connections} from './connections';
@@ -16,7 +16,7 @@ import {media} from './media';
 import {messages} from './messages';
 import {notifications} from './notifications';
 import {payroll} from './payroll';
-import {people} from './people';
+import {people, rosterImporter} from './people';
 import {requests} from './requests';
 import {roster} from './roster';
 import {safety} from './safety';
@@ -34,7 +34,7 @@ export const features: Feature[] = [
   fleet,
   health,
   home,
-  importsOf([scoreImporter]),
+  importsOf([rosterImporter, routesImporter, scoreImporter]),
   inspections,
   linkKeys,
   link,

@@ -2,7 +2,7 @@ import {addDays, routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
 import {callOut, reportCrackedMirror} from '../../../test/morning';
-import {findAssignmentWarnings} from '.';
+import {findAssignmentWarnings} from './warnings';
 
 const server = await startTestServer();
 

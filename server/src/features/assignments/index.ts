@@ -1,10 +1,9 @@
 import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
+export {routesImporter} from './importer';
 export {routeInWords} from './notices';
-export {planAssignments, type AssignmentPlan, type AssignmentRow} from './plan';
 export {assignmentJson} from './queries';
-export {saveAssignments} from './save';
-export {findAssignmentWarnings, openDefectsOn} from './warnings';
+export {openDefectsOn} from './warnings';
 
 export const assignments: Feature = {handlers};

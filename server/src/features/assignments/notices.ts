@@ -17,7 +17,7 @@ export interface RouteChange {
 
 const DAYS_DESCRIBED = 2;
 
-const DETAIL_NAMES: Record<keyof RouteDetails, string> = {
+export const DETAIL_NAMES: Record<keyof RouteDetails, string> = {
   routeCode: 'Route',
   shiftStart: 'Start',
   station: 'Station',
@@ -33,8 +33,11 @@ export const routeInWords = ({routeCode, shiftStart, station, vanId}: RouteDetai
 const dayInWords = (date: string, today: string) =>
   ['today', 'tomorrow'][daysBetween(today, date)] ?? dateInWords(date, 'ddd, MMM D');
 
-function detailInWords(route: RouteDetails, field: keyof RouteDetails): string {
-  const value = field === 'shiftStart' ? timeInWords(route.shiftStart) : route[field];
+export const formatDetailValue = (route: RouteDetails, field: keyof RouteDetails) =>
+  field === 'shiftStart' ? timeInWords(route.shiftStart) : route[field];
+
+function formatDetailChange(route: RouteDetails, field: keyof RouteDetails): string {
+  const value = formatDetailValue(route, field);
   return `${DETAIL_NAMES[field]} ${value ? `is now ${value}` : 'was removed'}.`;
 }
 
@@ -46,7 +49,7 @@ function describe({status, assignment, before}: RouteChange) {
   const changed = changedFields(before, assignment, ROUTE_DETAILS);
   return {
     headline: `Route ${before.routeCode} changed`,
-    body: changed.map(field => detailInWords(assignment, field)).join(' '),
+    body: changed.map(field => formatDetailChange(assignment, field)).join(' '),
   };
 }
 

@@ -20,7 +20,7 @@ export interface AssignmentSave {
 
 export type AssignmentPlan = AssignmentSave | {status: 'problem'; problem: Refusal};
 
-const keyOf = ({driverId, date}: DriverDay) => `${driverId} ${date}`;
+export const getDriverDayKey = ({driverId, date}: DriverDay) => `${driverId} ${date}`;
 
 const blankAssignment = ({driverId, date}: DriverDay): StoredAssignment => ({
   id: randomUUID(),
@@ -74,19 +74,21 @@ export async function planAssignments(
     rows.map(row => row.driverId),
   );
   const assignees = new Map(people.map(person => [person.id, person]));
-  const stored = new Map((await findAssignments(db, fleetId, rows)).map(one => [keyOf(one), one]));
+  const stored = new Map(
+    (await findAssignments(db, fleetId, rows)).map(one => [getDriverDayKey(one), one]),
+  );
   const planned = new Set<string>();
   const updatedAt = now.toISOString();
 
   return rows.map((row): AssignmentPlan => {
-    const before = stored.get(keyOf(row));
+    const before = stored.get(getDriverDayKey(row));
     const merged = withRow(before ?? blankAssignment(row), row);
-    const problem = planned.has(keyOf(row))
+    const problem = planned.has(getDriverDayKey(row))
       ? invalid('An earlier row already gives this driver a route that day.')
       : (assigneeRefusal(assignees.get(row.driverId)) ?? missingDetail(merged));
     if (problem) return {status: 'problem', problem};
 
-    planned.add(keyOf(row));
+    planned.add(getDriverDayKey(row));
     if (before && changedFields(before, merged, ROUTE_DETAILS).length === 0) {
       return {status: 'unchanged', assignment: merged, before};
     }

@@ -3,7 +3,9 @@ import {found} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {handle} from '../../platform/http';
 import {announceChange, staffAnd} from '../../platform/live';
+import {applyBatch} from '../imports';
 import {requirePerson} from '../people';
+import {routesImporter} from './importer';
 import {findOwnAssignment, listAssignmentsFrom, markSeen} from './queries';
 import {handOver, removeAssignment, saveAssignment} from './save';
 import {suggestDetails} from './suggestions';
@@ -52,4 +54,6 @@ export const handlers = [
     await requirePerson(db, caller, params.id);
     return suggestDetails(db, caller, driverDay(params), dateIn(caller.timezone, now));
   }),
+
+  handle(routes.linkAssignments, (call, services) => applyBatch(routesImporter, call, services)),
 ];

@@ -35,30 +35,30 @@ async function tellDrivers(
   announceChange(tx, staffAnd(fleetId, [...driverIds]), 'assignments');
 }
 
-/** Saves all but the problem rows, in a fixed number of statements however many there are. */
-export async function saveAssignments(tx: Db, scope: FleetScope, rows: AssignmentRow[], now: Date) {
-  await lockRoster(tx, scope.fleetId);
-  const plans = await planAssignments(tx, scope, rows, now);
-  const saves = plans.filter(plan => plan.status !== 'problem').filter(needsWriting);
-  await writeAssignments(
-    tx,
-    scope.fleetId,
-    saves.map(({assignment}) => assignment),
-  );
-  await tellDrivers(
-    tx,
-    scope,
-    saves.filter(({status}) => status !== 'unchanged'),
-    now,
-  );
-  return plans;
+/**
+ * Writes the plans that change something and notifies their drivers, in a constant number of
+ * statements. The transaction must have held `lockRoster` since before the plans were made.
+ */
+export async function writeAssignmentSaves(
+  tx: Db,
+  scope: FleetScope,
+  plans: AssignmentSave[],
+  now: Date,
+) {
+  const assignments = plans.filter(needsWriting).map(({assignment}) => assignment);
+  const changes = plans.filter(({status}) => status !== 'unchanged');
+  await writeAssignments(tx, scope.fleetId, assignments);
+  await tellDrivers(tx, scope, changes, now);
 }
 
-/** A batch of one, whose problem is thrown. */
+/** Saves one row, and throws its problem if it has one. */
 export async function saveAssignment(tx: Db, scope: FleetScope, row: AssignmentRow, now: Date) {
-  const [plan] = await saveAssignments(tx, scope, [row], now);
+  await lockRoster(tx, scope.fleetId);
+  const [plan] = await planAssignments(tx, scope, [row], now);
   if (plan?.status === 'problem') throw plan.problem;
-  return asAnswer(found(plan, 'route').assignment);
+  const save = found(plan, 'route');
+  await writeAssignmentSaves(tx, scope, [save], now);
+  return asAnswer(save.assignment);
 }
 
 async function takeAway(tx: Db, scope: FleetScope, day: DriverDay, now: Date) {

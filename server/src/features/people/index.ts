@@ -2,8 +2,8 @@ import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
 export {rememberDeletedAccount} from './deleted-accounts';
-export type {PersonPlan, PersonRow} from './plan';
+export {rosterImporter} from './importer';
 export {hrStandingOf, lockRoster, requirePerson} from './queries';
-export {planPeople, savePeople, savePerson} from './save';
+export {savePerson} from './save';
 
 export const people: Feature = {handlers};

@@ -1,7 +1,9 @@
 import {routes} from '@vanside/contract';
 import {handle} from '../../platform/http';
 import {recordChanges} from '../change-log';
+import {applyBatch} from '../imports';
 import {clearSignInLock, signInLockedUntil} from '../sign-in';
+import {rosterImporter} from './importer';
 import {listDriverNames, listPeople, requirePerson} from './queries';
 import {savePerson} from './save';
 
@@ -37,4 +39,6 @@ export const handlers = [
       await recordChanges(tx, caller, [{action: 'person.unlocked', personId: id}], now);
     }),
   ),
+
+  handle(routes.linkPeople, (call, services) => applyBatch(rosterImporter, call, services)),
 ];

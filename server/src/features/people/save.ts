@@ -41,35 +41,34 @@ export async function planPeople(
   });
 }
 
-/** Saves all but the problem rows, in a fixed number of statements however many there are. */
-export async function savePeople(tx: Db, editor: Editor, rows: PersonRow[], now: Date) {
-  const {fleetId} = editor;
+/** Call it before `planPeople`, in a transaction that will write the plans. */
+export async function lockPeople(tx: Db, fleetId: string, rows: PersonRow[]) {
   await lockRoster(tx, fleetId);
   await holdPeopleNamedBy(tx, fleetId, rows);
-  const plans = await planPeople(tx, editor, rows);
-  const saves = plans.filter(
-    (plan): plan is PersonSave => plan.status === 'new' || plan.status === 'changed',
-  );
-  if (saves.length === 0) return plans;
+}
+
+/** Writes the plans that change something, in a constant number of statements. */
+export async function writePersonSaves(tx: Db, actor: Actor, plans: PersonSave[], now: Date) {
+  const saves = plans.filter(({status}) => status !== 'unchanged');
+  if (saves.length === 0) return;
 
   const people = saves.map(({person}) => person);
-  const released = await releasePhones(
-    tx,
-    fleetId,
-    people.flatMap(({phone}) => phone ?? []),
-  );
-  await writePeople(tx, fleetId, people, now).catch((error: unknown) => {
-    // Another fleet took the number in the same moment.
+  const phones = people.flatMap(({phone}) => phone ?? []);
+  const released = await releasePhones(tx, actor.fleetId, phones);
+  await writePeople(tx, actor.fleetId, people, now).catch((error: unknown) => {
+    // A concurrent transaction of another fleet inserted the same phone.
     throw violates(error, 'people_phone_key') ? phoneInUse() : error;
   });
   await followUpReleases(tx, released, now);
-  await followUpSaves(tx, editor, saves, now);
-  return plans;
+  await followUpSaves(tx, actor, saves, now);
 }
 
-/** A batch of one, whose problem is thrown. */
+/** Saves one row, and throws its problem if it has one. */
 export async function savePerson(tx: Db, actor: Actor, row: PersonRow, now: Date) {
-  const [plan] = await savePeople(tx, actor, [row], now);
+  await lockPeople(tx, actor.fleetId, [row]);
+  const [plan] = await planPeople(tx, actor, [row]);
   if (plan?.status === 'problem') throw plan.problem;
-  return found(plan, 'person').person;
+  const save = found(plan, 'person');
+  await writePersonSaves(tx, actor, [save], now);
+  return save.person;
 }

@@ -1,4 +1,4 @@
-import type {Assignment, Today} from '@vanside/contract';
+import {formatRouteSummary, type Assignment, type Today} from '@vanside/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Route from 'lucide-react-native/icons/route';
@@ -6,7 +6,6 @@ import {View} from 'react-native';
 import {Card} from '@/components/ui/card';
 import {Icon} from '@/components/ui/icon';
 import {Text} from '@/components/ui/text';
-import {routeSummary} from '@/entities/assignment';
 import {useFleetClock} from '@/shared/lib';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {TodaysRoute} from './TodaysRoute';
@@ -36,7 +35,7 @@ function NextRoute({route, stationToday}: {route: Assignment; stationToday?: str
       <View className="flex-1 flex-row flex-wrap gap-x-2">
         <Text variant="label">{clock.day(route.date, 'ddd, MMM D')}</Text>
         <Text variant="small" className="max-w-full">
-          {routeSummary(route)}
+          {formatRouteSummary(route)}
           {route.station !== stationToday && ` · ${route.station}`}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export function InspectionCard({day}: {day?: Today}) {
         title="Vehicle inspection"
         subtitle={detail}
         trailing={<Badge label={label} tone={tone} />}
-        onPress={isDue ? undefined : () => open(label === 'Not sent' ? 'Outbox' : 'Inspection')}
+        onPress={isDue ? undefined : () => open('Inspection')}
       />
       {isDue && !!day?.vanDefects && (
         <Banner

@@ -1,4 +1,4 @@
-import type {Person} from '@vanside/contract';
+import {formatRouteSummary, type Person} from '@vanside/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import {Badge} from '@/components/ui/badge';
@@ -8,7 +8,7 @@ import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
 import {SectionTitle} from '@/components/ui/section-title';
 import {SkeletonRows} from '@/components/ui/skeleton';
-import {AssignSheet, routeSummary} from '@/entities/assignment';
+import {AssignSheet} from '@/entities/assignment';
 import {useFleetClock} from '@/shared/lib';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useUpcomingRoutes} from '../model/useUpcomingRoutes';
@@ -28,7 +28,7 @@ export function UpcomingRoutes({driver}: {driver: Person}) {
                 key={assignment.id}
                 leading={<IconTile icon={Route} />}
                 title={clock.day(assignment.date, 'dddd, MMM D')}
-                subtitle={routeSummary(assignment)}
+                subtitle={formatRouteSummary(assignment)}
                 trailing={
                   assignment.seenAt ? (
                     <Badge tone="good" label="Seen" />

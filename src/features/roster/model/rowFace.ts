@@ -1,6 +1,5 @@
-import {countOf, rosterStandingOf, type RosterEntry} from '@vanside/contract';
+import {countOf, formatRouteSummary, rosterStandingOf, type RosterEntry} from '@vanside/contract';
 import type {Tone} from '@/components/ui/theme';
-import {routeSummary} from '@/entities/assignment';
 
 interface Mark {
   label: string;
@@ -26,7 +25,7 @@ function whyAway({active, role, absence}: RosterEntry): Mark {
 /** What a person's row says, and what it offers to do about it. */
 export function rowFaceOf(entry: RosterEntry, isToday: boolean): RowFace {
   const {role, assignment, inspection} = entry;
-  const subtitle = assignment ? routeSummary(assignment) : 'No route';
+  const subtitle = assignment ? formatRouteSummary(assignment) : 'No route';
 
   switch (rosterStandingOf(entry)) {
     case 'needsCover':
