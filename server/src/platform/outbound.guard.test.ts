@@ -1,7 +1,7 @@
 import {text} from 'node:stream/consumers';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
 import {startListener} from '../../test/listener';
-import {ForbiddenAddress, requestOutside} from './outbound';
+import {ForbiddenAddress, sendOutboundRequest} from './outbound';
 
 // Every address here is a listener that the test started on loopback.
 async function listen(
@@ -16,7 +16,7 @@ const redirectTo = (location: string) =>
   listen((_, answer) => answer.writeHead(302, {location}).end());
 
 const get = (url: string, allowedHosts: string[] = [], timeoutMs = 10_000) =>
-  requestOutside({url, timeoutMs}, {allowedHosts});
+  sendOutboundRequest({url, timeoutMs}, {allowedHosts});
 
 afterEach(() => void vi.unstubAllEnvs());
 
@@ -47,10 +47,17 @@ test.each(['http', 'https'])('checks a redirect to an unlisted %s host', async s
   expect([start.connections(), target.connections()]).toEqual([1, 0]);
 });
 
+test('a hostname:port entry allows no other port of that host', async () => {
+  const target = await listen();
+  const start = await redirectTo(target.url);
+  await expect(get(start.url, [`127.0.0.1:${start.port}`])).rejects.toThrow(ForbiddenAddress);
+  expect([start.connections(), target.connections()]).toEqual([1, 0]);
+});
+
 test('posts its body as given, and follows no redirect with it', async () => {
   const target = await listen();
   const start = await redirectTo(target.url);
-  const {status} = await requestOutside(
+  const {status} = await sendOutboundRequest(
     {url: start.url, body: Buffer.from(' {} '), timeoutMs: 10_000},
     {allowedHosts: ['127.0.0.1']},
   );

@@ -7,7 +7,7 @@ import {
 } from 'request-filtering-agent';
 import type {Settings} from './settings';
 
-const MOST_REDIRECTS = 5;
+const MAX_REDIRECTS = 5;
 
 type Guard = Pick<Settings, 'allowedHosts'>;
 
@@ -27,44 +27,55 @@ export class ForbiddenAddress extends Error {
   }
 }
 
-/** All that the address alone can tell. Where its name leads is checked on connecting. */
-export function hasAllowedScheme(url: string, {allowedHosts}: Guard): boolean {
-  if (!URL.canParse(url)) return false;
-  const {protocol, hostname} = new URL(url);
-  const isListed = allowedHosts.includes(hostname.replace(/[[\]]/g, ''));
-  return protocol === 'https:' || (protocol === 'http:' && isListed);
+/** An `allowedHosts` entry is a hostname, which allows every port, or `hostname:port`. */
+function isAllowlisted(url: string, {allowedHosts}: Guard): boolean {
+  const {host, hostname} = new URL(url);
+  return allowedHosts.includes(host) || allowedHosts.includes(hostname.replace(/[[\]]/g, ''));
 }
 
-const admitting = ({allowedHosts}: Guard, anyPublic: boolean): RequestFilteringAgentOptions => ({
-  // Leaves the verdict on private addresses to the filter, which knows the operator's list.
-  allowPrivateIPAddress: true,
-  filter(address, {host = address, range}) {
-    if (allowedHosts.includes(host) || (anyPublic && range === 'unicast')) return true;
-    throw new ForbiddenAddress();
-  },
-});
+/** Checks `url` without a DNS lookup. The resolved IP address is checked on connect. */
+export function hasAllowedScheme(url: string, guard: Guard): boolean {
+  if (!URL.canParse(url)) return false;
+  const {protocol} = new URL(url);
+  return protocol === 'https:' || (protocol === 'http:' && isAllowlisted(url, guard));
+}
 
 /**
- * The one way to reach an address that a user gave. Every connection, a redirect's too, goes to a
- * public address over https or to a host that the operator listed. It answers whatever the status;
- * read the body to its end or destroy it.
+ * Sends a request to a user-supplied URL. Every connection, including a redirect's, goes to a public
+ * IP address over https or to an entry of `allowedHosts`. Resolves for any status code; the caller
+ * must consume or destroy the response body.
  */
-export async function requestOutside(
+export async function sendOutboundRequest(
   {url, body, headers, timeoutMs}: OutboundRequest,
   guard: Guard,
 ): Promise<{status: number; body: Readable}> {
   if (!hasAllowedScheme(url, guard)) throw new ForbiddenAddress();
+
+  let currentUrl = url;
+  const agentOptions: RequestFilteringAgentOptions = {
+    // Disables the built-in check, so that `filter` can accept an allowlisted private address.
+    allowPrivateIPAddress: true,
+    filter(_address, {range}) {
+      const isPublicHttps = range === 'unicast' && new URL(currentUrl).protocol === 'https:';
+      if (isPublicHttps || isAllowlisted(currentUrl, guard)) return true;
+      throw new ForbiddenAddress();
+    },
+  };
+
   try {
     const {status, data} = await axios.request<Readable>({
       url,
       method: body ? 'POST' : 'GET',
       data: body,
       headers: {'User-Agent': 'Vanside', ...headers},
-      httpAgent: new RequestFilteringHttpAgent(admitting(guard, false)),
-      httpsAgent: new RequestFilteringHttpsAgent(admitting(guard, true)),
+      httpAgent: new RequestFilteringHttpAgent(agentOptions),
+      httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
       // A proxy from the environment would connect on our behalf, unchecked.
       proxy: false,
-      maxRedirects: body ? 0 : MOST_REDIRECTS,
+      maxRedirects: body ? 0 : MAX_REDIRECTS,
+      beforeRedirect({href}) {
+        currentUrl = String(href);
+      },
       signal: AbortSignal.timeout(timeoutMs),
       responseType: 'stream',
       validateStatus: null,
