@@ -10,7 +10,6 @@ export * from './health';
 export * from './home';
 export * from './imports';
 export * from './inspections';
-export * from './link';
 export * from './link-keys';
 export * from './media';
 export * from './messages';

@@ -9,7 +9,6 @@ import {healthRoutes} from './health';
 import {homeRoutes} from './home';
 import {importRoutes} from './imports';
 import {inspectionRoutes} from './inspections';
-import {linkRoutes} from './link';
 import {linkKeyRoutes} from './link-keys';
 import {mediaRoutes} from './media';
 import {messageRoutes} from './messages';
@@ -36,7 +35,6 @@ export const routes = {
   ...homeRoutes,
   ...importRoutes,
   ...inspectionRoutes,
-  ...linkRoutes,
   ...linkKeyRoutes,
   ...mediaRoutes,
   ...messageRoutes,

@@ -12,6 +12,7 @@ const asSent = (_cast: unknown, sent: unknown) => sent;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 const INSTANT =
   /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
@@ -76,24 +77,26 @@ export const idField = (label: string) =>
   );
 
 export const dateField = (label: string) =>
-  checkedString(`${label} must be a real date, written as YYYY-MM-DD.`, isCalendarDate);
+  checkedString(`${label} must be a real date, written as YYYY-MM-DD.`, isCalendarDate).meta({
+    jsonSchema: {format: 'date'},
+  });
 
 export const timeField = (label: string) =>
   checkedString(`${label} must be a time of day, written as HH:MM.`, value =>
-    /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-  );
+    TIME_OF_DAY.test(value),
+  ).meta({jsonSchema: {pattern: TIME_OF_DAY.source}});
 
 export const instantField = (label: string) =>
   checkedString(
     `${label} must be a time with its zone, such as 2027-01-07T17:50:00Z.`,
     value => INSTANT.test(value) && isCalendarDate(value.slice(0, 10)),
-  );
+  ).meta({jsonSchema: {format: 'date-time'}});
 
 // Only the canonical E.164 spelling passes, so that one number can't be on file twice.
 export const phoneField = () =>
   checkedString('Enter a full phone number, with its area code.', value => {
     const parsed = parsePhoneNumberFromString(value);
     return parsed?.number === value && parsed.isPossible();
-  });
+  }).meta({jsonSchema: {description: 'An E.164 number, such as +12065550142.'}});
 
 export const idParams = object({id: idField('The id').required()});

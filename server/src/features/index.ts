@@ -11,7 +11,6 @@ import {home} from './home';
 import {importsOf} from './imports';
 import {inspections} from './inspections';
 import {linkKeys} from './link-keys';
-import {link} from './link';
 import {media} from './media';
 import {messages} from './messages';
 import {notifications} from './notifications';
@@ -37,7 +36,6 @@ export const features: Feature[] = [
   importsOf([rosterImporter, routesImporter, scoreImporter]),
   inspections,
   linkKeys,
-  link,
   media,
   messages,
   notifications,

@@ -26,16 +26,19 @@ export interface JobOrder<Payload> {
   runAt?: Date;
   /** Replaces a waiting job with the same key. */
   key?: string;
+  /** Jobs with the same `queueName` run one at a time. */
+  queueName?: string;
 }
 
 /** Adds jobs in the caller's transaction, so that they exist exactly when their cause does. */
 export async function enqueue<Payload>(db: Db, job: Job<Payload>, orders: JobOrder<Payload>[]) {
   if (orders.length === 0) return;
-  const specs = orders.map(({payload, runAt, key}) => ({
+  const specs = orders.map(({payload, runAt, key, queueName}) => ({
     identifier: job.name,
     payload,
     run_at: runAt,
     job_key: key,
+    queue_name: queueName,
     max_attempts: job.maxAttempts,
   }));
   await db.run(sql`
