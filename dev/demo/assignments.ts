@@ -1,44 +1,61 @@
-import {addDays, daysBetween, weekStartOf} from '@vanside/contract';
+import {MINUTE_MS, addDays, daysBetween, weekStartOf} from '@vanside/contract';
 import {sql} from '../../server/src/platform/db';
+import {instantIn} from '../../server/src/platform/fleet-time';
 import type {DemoFleet, DemoSeed} from './fleet';
 
 const PAST_DAYS = 28;
 
-// Places in the fleet's list of drivers. This morning a few have no route, and a few haven't looked.
+// Indexes into `fleet.drivers`.
 const UNROUTED_TODAY = [3, 13, 18, 22];
 const UNSEEN_TODAY = [7, 16];
 
-/** Everyone has two days off a week, in rotation. */
-const isRestDay = (place: number, date: string) =>
-  (daysBetween(weekStartOf(date), date) + place) % 7 < 2;
+const EARLY_WAVE = {wave: '2', shiftStart: '09:50', stagingRow: 'B'};
+const LATE_WAVE = {wave: '3', shiftStart: '10:10', stagingRow: 'C'};
 
-function routesOn(daysFromToday: number, fleet: DemoFleet) {
-  const date = addDays(fleet.today, daysFromToday);
-  const isToday = daysFromToday === 0;
+const MIN_COUNTDOWN_MINUTES = 45;
+const DELAY_STEP_MINUTES = 5;
+// Moves LATE_WAVE to 23:55.
+const MAX_DELAY_MINUTES = 825;
 
-  return fleet.drivers.flatMap(({personId, routeCode, vanId}, place) => {
-    const isStarNearToday = place === 0 && Math.abs(daysFromToday) === 1;
-    if (isToday ? UNROUTED_TODAY.includes(place) : isRestDay(place, date) && !isStarNearToday)
-      return [];
-    const isSeen = isToday ? !UNSEEN_TODAY.includes(place) : daysFromToday < 0 || place % 3 === 0;
+/** Every driver has two rest days a week, in rotation. */
+const isRestDay = (driverIndex: number, date: string) =>
+  (daysBetween(weekStartOf(date), date) + driverIndex) % 7 < 2;
+
+function hasRoute(driverIndex: number, dayOffset: number, date: string): boolean {
+  if (dayOffset === 0) return !UNROUTED_TODAY.includes(driverIndex);
+  if (driverIndex === 0 && Math.abs(dayOffset) === 1) return true;
+  return !isRestDay(driverIndex, date);
+}
+
+function hasSeenRoute(driverIndex: number, dayOffset: number): boolean {
+  if (dayOffset === 0) return !UNSEEN_TODAY.includes(driverIndex);
+  return dayOffset < 0 || driverIndex % 3 === 0;
+}
+
+function buildRoutes(fleet: DemoFleet, dayOffset: number) {
+  const date = addDays(fleet.today, dayOffset);
+  return fleet.drivers.flatMap(({personId, routeCode, vanId}, driverIndex) => {
+    if (!hasRoute(driverIndex, dayOffset, date)) return [];
+    const {wave, shiftStart, stagingRow} = driverIndex % 2 === 0 ? EARLY_WAVE : LATE_WAVE;
+    const isSeen = hasSeenRoute(driverIndex, dayOffset);
     return {
       driverId: personId,
       date,
       routeCode,
       vanId,
-      ...(place % 2 === 0 ? {wave: '2', shiftStart: '09:50'} : {wave: '3', shiftStart: '10:10'}),
-      staging: `${place % 2 === 0 ? 'B' : 'C'}${12 + Math.floor(place / 2)}`,
-      updatedAt: fleet.at(daysFromToday - 1, '07:10'),
-      seenAt: isSeen ? fleet.at(Math.min(daysFromToday, 0), '07:25') : null,
+      wave,
+      shiftStart,
+      staging: `${stagingRow}${12 + Math.floor(driverIndex / 2)}`,
+      updatedAt: fleet.at(dayOffset - 1, '07:10'),
+      seenAt: isSeen ? fleet.at(Math.min(dayOffset, 0), '07:25') : null,
     };
   });
 }
 
-export const seedAssignments: DemoSeed = async (fleet, {db}) => {
-  const routes = Array.from({length: PAST_DAYS + 2}, (_, day) =>
-    routesOn(day - PAST_DAYS, fleet),
-  ).flat();
-  // A day that has any route is left as it is, so that a route removed by hand stays removed.
+const insertRoutes: DemoSeed = async (fleet, {db}) => {
+  const dayOffsets = Array.from({length: PAST_DAYS + 2}, (_, index) => index - PAST_DAYS);
+  const routes = dayOffsets.flatMap(dayOffset => buildRoutes(fleet, dayOffset));
+  // A date that has any route is skipped, so that a manually removed route stays removed.
   await db.run(sql`
     insert into assignments (driver_id, date, route_code, van_id, wave, shift_start, staging,
       updated_at, seen_at, fleet_id, station)
@@ -47,4 +64,24 @@ export const seedAssignments: DemoSeed = async (fleet, {db}) => {
       "driverId" uuid, date date, "routeCode" text, "vanId" text, wave text, "shiftStart" time,
       staging text, "updatedAt" timestamptz, "seenAt" timestamptz)
     where route.date not in (select date from assignments where fleet_id = ${fleet.fleetId})`);
+};
+
+/** Delays today's unedited routes, so that the demo opens before the shift at any time of day. */
+const delayTodaysShifts: DemoSeed = async (fleet, {db, clock}) => {
+  const usualStart = instantIn(fleet.timezone, {date: fleet.today, time: EARLY_WAVE.shiftStart});
+  const minutesSinceStart = (clock().getTime() - usualStart.getTime()) / MINUTE_MS;
+  const stepCount = Math.ceil((minutesSinceStart + MIN_COUNTDOWN_MINUTES) / DELAY_STEP_MINUTES);
+  if (stepCount <= 0) return;
+
+  const delayMinutes = Math.min(stepCount * DELAY_STEP_MINUTES, MAX_DELAY_MINUTES);
+  await db.run(sql`
+    update assignments set shift_start = "shiftStart" + make_interval(mins => ${delayMinutes})
+    from json_to_recordset(${JSON.stringify(buildRoutes(fleet, 0))})
+      as route("driverId" uuid, "routeCode" text, "shiftStart" time)
+    where driver_id = "driverId" and route_code = "routeCode" and date = ${fleet.today} and version = 1`);
+};
+
+export const seedAssignments: DemoSeed = async (fleet, services) => {
+  await insertRoutes(fleet, services);
+  await delayTodaysShifts(fleet, services);
 };

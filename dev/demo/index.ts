@@ -3,6 +3,7 @@ import type {Services} from '../../server/src/platform/services';
 import {seedAssignments} from './assignments';
 import {seedBagOrders} from './bag-orders';
 import {CASTS} from './cast';
+import {seedChangeLog} from './change-log';
 import {seedDocuments} from './documents';
 import {openDemoFleet} from './fleet';
 import {seedInspections} from './inspections';
@@ -14,6 +15,7 @@ import {seedSafety} from './safety';
 import {seedScores} from './scores';
 
 const seeds = [
+  seedChangeLog,
   seedAssignments,
   seedInspections,
   seedMessages,
