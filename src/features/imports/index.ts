@@ -1,6 +1,7 @@
+import {STAFF, type ImportKind} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
-
-type ImportKind = 'roster' | 'routes' | 'scores' | 'safety-events';
+import {ImportHistoryScreen} from './ui/ImportHistoryScreen';
+import {ImportScreen} from './ui/ImportScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -9,4 +10,9 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const imports: Feature = {};
+export const imports: Feature = {
+  screens: {
+    Import: {component: ImportScreen, roles: STAFF},
+    ImportHistory: {component: ImportHistoryScreen, roles: STAFF},
+  },
+};

@@ -1,4 +1,10 @@
+import {STAFF} from '@vanside/contract';
+import Gauge from 'lucide-react-native/icons/gauge';
 import type {Feature} from '@/shared/navigation';
+import {DriverScoreScreen} from './ui/DriverScoreScreen';
+import {FleetWeekPanel} from './ui/FleetWeekPanel';
+import {ScorePrefetcher} from './ui/ScorePrefetcher';
+import {ScoreScreen} from './ui/ScoreScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -7,4 +13,9 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const scores: Feature = {};
+export const scores: Feature = {
+  tabs: {Score: {component: ScoreScreen, icon: Gauge}},
+  screens: {DriverScore: {component: DriverScoreScreen, roles: STAFF}},
+  reviewPanels: {scores: {label: 'Scores', noun: 'score', component: FleetWeekPanel}},
+  WhileSignedIn: ScorePrefetcher,
+};

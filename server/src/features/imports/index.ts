@@ -7,6 +7,7 @@ export {applyBatch, lockImports} from './applying';
 export {cell, dateInName, weekInName} from './cells';
 export {defineDriverImporter, defineImporter} from './define';
 export {forgetInImports} from './forgetting';
+export {listRecords} from './history';
 export type {Columns, DriverFieldsOf, FieldsOf, ImportContext, Verdict} from './importer';
 export {onceEach} from './pacing';
 export {RowProblem, needed} from './problems';

@@ -93,7 +93,8 @@ export const scoreImporter = defineDriverImporter({
     const lacksMetrics =
       fileName !== undefined && ![...METRICS, 'completionDpmo'].some(context.hasColumn);
     const groupOf = onceEach(weekStart => weekInWords(weekStart, today));
-    const options: OfferedOptions = {weekStart: shown};
+    // With no row matched yet, the file's week is unknown but not missing.
+    const options: OfferedOptions = rows.length > 0 ? {weekStart: shown} : {};
 
     return {
       options,

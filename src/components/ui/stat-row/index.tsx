@@ -12,14 +12,19 @@ export interface Stat {
   onPress?: () => void;
 }
 
+/** A 320 px row fits four labels at textScale 1, and three above that. */
+function getCellWidthClass(statCount: number, textScale: number) {
+  if (textScale > 1 && statCount > 3) return 'grow basis-1/2';
+  return statCount > 4 ? 'grow basis-[30%]' : 'flex-1';
+}
+
 export function StatRow({stats}: {stats: readonly Stat[]}) {
-  // Four labels in larger text don't fit across a small phone.
-  const inPairs = useTheme().textScale > 1 && stats.length > 3;
+  const widthClass = getCellWidthClass(stats.length, useTheme().textScale);
 
   return (
     <Card className="flex-row flex-wrap gap-0 px-1.5 py-1.5">
       {stats.map(({label, value, tone, selected, onPress}) => {
-        const cell = `items-center rounded-control py-1.5 ${inPairs ? 'grow basis-1/2' : 'flex-1'} ${selected ? 'bg-action-tint' : ''}`;
+        const cell = `items-center rounded-control py-1.5 ${widthClass} ${selected ? 'bg-action-tint' : ''}`;
         const content = (
           <>
             <Text variant="figure" tone={tone}>

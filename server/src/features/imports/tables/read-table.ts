@@ -71,7 +71,7 @@ export async function readTable(request: TableRequest): Promise<Table | Flaw> {
     clipped(textOf(lines.find(({cells}) => isFilled(cells[place]))?.cells[place]), EXAMPLE_CHARS);
   return {
     separator: sheet.separator,
-    headers: headers.map((name, place) => ({name, example: exampleAt(place)})),
+    headers: [...new Set(headers)].map(name => ({name, example: exampleAt(headers.indexOf(name))})),
     headerOf: byField(headers),
     rows,
   };
