@@ -10,12 +10,12 @@ import {createDatabase, openPool} from './platform/db';
 import {migrate} from './platform/db/migrate';
 import {createFileStore} from './platform/file-store';
 import {createHttpApp} from './platform/http/app';
-import {startWorkers} from './platform/jobs';
 import type {FrameHandlers} from './platform/live';
 import {Hub} from './platform/live/hub';
 import {createRelaySender, listenToRelay} from './platform/live/relay';
 import {acceptSockets} from './platform/live/sockets';
 import type {Services} from './platform/services';
+import {startWorkers, unlockStaleJobs} from './platform/workers';
 
 const DRAIN_MS = 10_000;
 // Longer than the minute that proxies keep an idle connection, so that they close it first.
@@ -32,7 +32,7 @@ export interface ServerParts extends Omit<Services, 'db' | 'files'> {
   runsJobs?: boolean;
 }
 
-export const jobs = features.flatMap(feature => feature.jobs ?? []);
+export const jobs = [unlockStaleJobs, ...features.flatMap(feature => feature.jobs ?? [])];
 const handlers = features.flatMap(feature => feature.handlers);
 const frames = features.reduce<FrameHandlers>((all, feature) => ({...all, ...feature.frames}), {});
 
@@ -72,7 +72,7 @@ export async function startServer({
     onResume: () => void sockets.resubscribe(),
   });
   await prepare?.(services, server);
-  const workers = runsJobs ? await startWorkers(jobs, services) : undefined;
+  const workers = runsJobs ? startWorkers(jobs, services) : undefined;
   await once(server.listen(settings.port, settings.host, LISTEN_BACKLOG), 'listening');
 
   return {

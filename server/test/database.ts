@@ -28,6 +28,14 @@ export async function createDatabaseIfMissing() {
   });
 }
 
+export const terminateConnections = (url: string) =>
+  administer(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${databaseNameOf(url)}'`,
+  );
+
+export const setConnectionsAllowed = (url: string, isAllowed: boolean) =>
+  administer(`alter database ${databaseNameOf(url)} allow_connections ${isAllowed}`);
+
 /** A database of its own, on the server that DATABASE_URL names. */
 export async function createScratchDatabase(template = 'template0') {
   const name = `vanside_scratch_${randomUUID().slice(0, 8)}`;

@@ -1,10 +1,7 @@
-import {Logger as WorkerLogger, parseCronItems, run, type RunnerOptions} from 'graphile-worker';
+import {Logger as WorkerLogger, type RunnerOptions} from 'graphile-worker';
 import type pg from 'pg';
-import {openPool, sql, type Db} from './db';
+import {sql, type Db} from './db';
 import type {Services} from './services';
-
-const WORKERS = 8;
-const WORKER_CONNECTIONS = 3;
 
 export interface Job<Payload> {
   name: string;
@@ -68,21 +65,4 @@ export function workerOptions(
   // The worker's own lines quote error messages whole; ours above go through the log's filter.
   const logger = new WorkerLogger(() => () => undefined);
   return {pgPool, taskList, logger, noHandleSignals: true};
-}
-
-export async function startWorkers(jobs: Job<never>[], services: Services) {
-  const pool = openPool(services.settings.databaseUrl, WORKER_CONNECTIONS);
-  const runner = await run({
-    ...workerOptions(jobs, services, pool),
-    concurrency: WORKERS,
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({name, schedule}) => (schedule ? [{task: name, match: schedule}] : [])),
-    ),
-  });
-  return {
-    async stop() {
-      await runner.stop();
-      await pool.end();
-    },
-  };
 }

@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+// The system default is two hours, for which a query on a dead connection would hang.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const {builtins} = pg.types;
 
 // Values leave the database in the form that the API sends them.
@@ -20,6 +22,7 @@ export function openPool(connectionString: string, max: number): pg.Pool {
     max,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // An idle connection holds its prepared statements, so a few are kept.
     min: 2,

@@ -1,3 +1,4 @@
+import {routes} from '@vanside/contract';
 import express, {type ErrorRequestHandler, type Express, type RequestHandler} from 'express';
 import helmet from 'helmet';
 import type {Gatekeeper} from '../caller';
@@ -6,6 +7,7 @@ import type {Services} from '../services';
 import {validate} from '../validate';
 import {admit} from './access';
 import {bodyReaderFor, statusOf} from './bodies';
+import {createEncryptionCheck} from './encryption';
 import type {Handler} from './handler';
 
 const METHODS = {GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete'} as const;
@@ -67,13 +69,16 @@ export function createHttpApp(
   gatekeeper: Gatekeeper,
   services: Services,
 ): Express {
+  const {trustedProxies} = services.settings;
+  const assertEncrypted = createEncryptionCheck(trustedProxies);
   const app = express();
-  app.set('trust proxy', services.settings.trustedProxies);
+  app.set('trust proxy', trustedProxies);
   app.disable('etag').disable('x-powered-by');
   app.use(
     helmet.strictTransportSecurity(),
     helmet.xContentTypeOptions(),
-    (_request, response, next) => {
+    (request, response, next) => {
+      if (request.path !== routes.checkHealth.path) assertEncrypted(request);
       // Android would otherwise keep answers on disk, past a sign-out.
       response.setHeader('Cache-Control', 'no-store');
       next();

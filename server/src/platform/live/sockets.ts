@@ -4,6 +4,7 @@ import {SOCKET_PATH, limits, type ServerFrame} from '@vanside/contract';
 import {WebSocketServer, type WebSocket} from 'ws';
 import {bearerToken, type Caller, type Gatekeeper} from '../caller';
 import {asRefusal, notFound, notSignedIn, type Refusal} from '../errors';
+import {createEncryptionCheck} from '../http/encryption';
 import type {Services} from '../services';
 import {createFrameReader, type FrameHandlers} from './frames';
 import {closeAsSignedOut, write, type Hub} from './hub';
@@ -36,6 +37,7 @@ export function acceptSockets({server, hub, gatekeeper, frames, services}: Socke
     maxPayload: LARGEST_READ_FRAME,
   });
   const readFrames = createFrameReader(frames, services);
+  const assertEncrypted = createEncryptionCheck(services.settings.trustedProxies);
   const unanswered = new WeakSet<WebSocket>();
 
   function sendReady(socket: WebSocket) {
@@ -58,6 +60,7 @@ export function acceptSockets({server, hub, gatekeeper, frames, services}: Socke
   }
 
   async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer) {
+    assertEncrypted(request);
     if (request.url?.split('?')[0] !== SOCKET_PATH) throw notFound('address');
     const token = bearerToken(request.headers.authorization);
     const caller = token && (await gatekeeper.person(token));
