@@ -10,6 +10,7 @@ import {listenForNotificationTaps} from './src/native/notifier';
 // The system may start the app with no screen, so these cannot wait for a component to mount.
 listenForNotificationTaps();
 runInBackground(() => runBackgroundSync(nativeDevice));
+nativeDevice.push?.onMessage(() => runBackgroundSync(nativeDevice));
 
 const Root = () => <App device={nativeDevice} />;
 AppRegistry.registerComponent(name, () => Root);

@@ -1,3 +1,4 @@
+import {choosePushSender} from './gateways/push';
 import {chooseSmsSender} from './gateways/sms';
 import {createLog} from './src/platform/log';
 import {SettingsError, readSettings} from './src/platform/settings';
@@ -6,8 +7,9 @@ import {startServer} from './src/server';
 try {
   const settings = readSettings(process.env);
   const sms = chooseSmsSender(process.env);
+  const push = choosePushSender(process.env);
   const log = createLog(settings.logLevel);
-  const server = await startServer({settings, sms, log, clock: () => new Date()});
+  const server = await startServer({settings, sms, push, log, clock: () => new Date()});
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => {
       log.info('draining');

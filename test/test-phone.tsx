@@ -103,6 +103,7 @@ export function createTestPhone({signedIn = true} = {}) {
     notifier: {
       prepare: jest.fn(async () => {}),
       show: async message => void shown.push(message),
+      clearByIds: jest.fn(async () => {}),
       clearAll: async () => void shown.splice(0),
       onOpen: taps.subscribe,
     },

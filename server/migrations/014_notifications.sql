@@ -5,11 +5,15 @@ create table notifications (
   title text not null,
   body text not null,
   subject text not null,
-  subject_id uuid,
-  -- Whom the text names, so that it goes when their account does.
+  -- A record's id, or a score's week_start.
+  subject_id text,
+  -- The person whom the text names. Deleting their account deletes the row.
   about_person_id uuid references people,
   created_at timestamptz(3) not null,
+  -- When the push sender accepted it, so that a retried batch skips it.
+  pushed_at timestamptz(3),
   read_at timestamptz(3)
 );
 
 create index on notifications (person_id, created_at, id);
+create index on notifications (person_id, subject_id) where read_at is null;

@@ -17,6 +17,7 @@ const message = (id: string, body = 'CX142 at 9:50 AM'): PushMessage => ({
   title: 'New route',
   subject: 'assignment',
   subjectId: null,
+  createdAt: '2027-01-07T15:10:00.000Z',
 });
 
 async function show(shown: PushMessage): Promise<Notification> {

@@ -10,32 +10,35 @@ import {Platform} from 'react-native';
 import type {Notifier} from '@/shared/device';
 
 const listeners = new Set<(message: PushMessage) => void>();
-let lastTappedId: string | undefined;
-let unheardTap: PushMessage | undefined;
+const tappedIds = new Set<string>();
+/** A tap that arrived before any listener subscribed. */
+let pendingTap: PushMessage | undefined;
 
 function deliverTap(message: PushMessage) {
-  unheardTap = listeners.size === 0 ? message : undefined;
+  pendingTap = listeners.size === 0 ? message : undefined;
   listeners.forEach(listener => listener(message));
 }
 
-// A tap that launches the app arrives both as an event and as the initial notification.
-function noteTap(notification: Notification | undefined) {
-  const carried = notification?.data?.message;
-  if (typeof carried !== 'string' || notification?.id === lastTappedId) return;
-  lastTappedId = notification?.id;
-  deliverTap(JSON.parse(carried) as PushMessage);
+function handleTap(notification: Notification | undefined) {
+  const payload = notification?.data?.message;
+  if (typeof payload !== 'string') return;
+  const message = JSON.parse(payload) as PushMessage;
+  // A tap that launches the app arrives both as an event and as the initial notification.
+  if (tappedIds.has(message.id)) return;
+  tappedIds.add(message.id);
+  deliverTap(message);
 }
 
 export function listenForNotificationTaps() {
   const onEvent = async ({type, detail}: Event) => {
-    if (type === EventType.PRESS) noteTap(detail.notification);
+    if (type === EventType.PRESS) handleTap(detail.notification);
   };
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
 }
 
-/** On Android, notifee reads a notification's text as HTML. */
-const asText = (text: string) =>
+/** On Android, notifee parses `title` and `body` as HTML. */
+const escapeText = (text: string) =>
   Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 
 export const notifier: Notifier = {
@@ -50,30 +53,35 @@ export const notifier: Notifier = {
     ),
 
   async show(message) {
-    const body = asText(message.body);
+    const body = escapeText(message.body);
     await notifee.displayNotification({
       id: message.id,
-      title: asText(message.title),
+      title: escapeText(message.title),
       body,
       data: {message: JSON.stringify(message)},
       ios: {sound: 'default', threadId: message.kind},
       android: {
         channelId: message.kind,
         smallIcon: 'ic_notification',
+        // A catch-up can display it long after it was created.
+        timestamp: Date.parse(message.createdAt),
         showTimestamp: true,
-        // Without this, a tap does nothing.
+        onlyAlertOnce: true,
+        // Without `pressAction`, a tap does nothing.
         pressAction: {id: 'default'},
         ...(body && {style: {type: AndroidStyle.BIGTEXT, text: body}}),
       },
     });
   },
 
+  clearByIds: ids => notifee.cancelDisplayedNotifications(ids),
+
   clearAll: () => notifee.cancelAllNotifications(),
 
   onOpen(listener) {
     listeners.add(listener);
-    if (unheardTap) deliverTap(unheardTap);
-    void notifee.getInitialNotification().then(initial => noteTap(initial?.notification));
+    if (pendingTap) deliverTap(pendingTap);
+    void notifee.getInitialNotification().then(initial => handleTap(initial?.notification));
     return () => listeners.delete(listener);
   },
 };

@@ -1,9 +1,9 @@
 import type {PushMessage} from './push';
 
 export * from './push';
+export * from './routes';
 
 export interface NotificationServerFrames {
   'notification.new': PushMessage;
+  'notification.read': {ids: string[]};
 }
-
-export const notificationRoutes = {};

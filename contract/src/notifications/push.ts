@@ -1,8 +1,18 @@
+import {object, type InferType} from 'yup';
+import {DAY_MS, aString, anId, anInstant, oneOf} from '../core';
+
 /** The kinds that a person can switch off. */
 export const TOGGLED_KINDS = ['route', 'safety', 'hr'] as const;
 export type ToggledKind = (typeof TOGGLED_KINDS)[number];
 
-export const NOTIFICATION_KINDS = [
+/** The field of `Me` that holds each toggle. */
+export const TOGGLE_FIELDS = {
+  route: 'notifyRoute',
+  safety: 'notifySafety',
+  hr: 'notifyHR',
+} as const satisfies Record<ToggledKind, string>;
+
+const NOTIFICATION_KINDS = [
   ...TOGGLED_KINDS,
   'message',
   'document',
@@ -14,7 +24,7 @@ export const NOTIFICATION_KINDS = [
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** What a notification is about, which decides the screen that a tap opens. */
-export const NOTIFICATION_SUBJECTS = [
+const NOTIFICATION_SUBJECTS = [
   'assignment',
   'safety-event',
   'request',
@@ -27,14 +37,19 @@ export const NOTIFICATION_SUBJECTS = [
 ] as const;
 export type NotificationSubject = (typeof NOTIFICATION_SUBJECTS)[number];
 
-export interface PushMessage {
-  id: string;
-  /** Whom it is for: a shared phone shows only what belongs to the person signed in. */
-  personId: string;
-  kind: NotificationKind;
-  title: string;
-  body: string;
-  subject: NotificationSubject;
-  /** Null when it is about several records, and so opens their list. */
-  subjectId: string | null;
-}
+/** An older notification stays in the list, but the phone no longer displays an alert for it. */
+export const ALERT_TTL_MS = DAY_MS;
+
+export const pushMessageSchema = object({
+  id: anId,
+  /** The recipient. A shared phone displays only the messages of the signed-in person. */
+  personId: anId,
+  kind: oneOf(NOTIFICATION_KINDS),
+  title: aString,
+  body: aString,
+  subject: oneOf(NOTIFICATION_SUBJECTS),
+  /** The record's id, or a score's `weekStart`. Null for several records, which opens their list. */
+  subjectId: aString.nullable(),
+  createdAt: anInstant,
+});
+export type PushMessage = InferType<typeof pushMessageSchema>;

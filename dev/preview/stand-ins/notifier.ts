@@ -11,6 +11,11 @@ export const createNotifier = (system: PhoneSystem): Notifier => ({
     system.setState({notifications: [message, ...notifications]});
   },
 
+  async clearByIds(ids) {
+    const {notifications} = system.getState();
+    system.setState({notifications: notifications.filter(({id}) => !ids.includes(id))});
+  },
+
   clearAll: async () => system.setState({notifications: []}),
 
   onOpen(listener) {

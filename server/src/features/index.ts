@@ -18,6 +18,7 @@ import {payroll} from './payroll';
 import {people, rosterImporter} from './people';
 import {requests} from './requests';
 import {roster} from './roster';
+import {routeTexts} from './route-texts';
 import {safety} from './safety';
 import {scoreImporter, scores} from './scores';
 import {signIn} from './sign-in';
@@ -43,6 +44,7 @@ export const features: Feature[] = [
   people,
   requests,
   roster,
+  routeTexts,
   safety,
   scores,
   signIn,

@@ -1,4 +1,8 @@
+import {ROLES} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {displayMissedAlerts} from './model/displayAlerts';
+import {NotificationListener} from './ui/NotificationListener';
+import {NotificationsScreen} from './ui/NotificationsScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +10,8 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const notifications: Feature = {};
+export const notifications: Feature = {
+  screens: {Notifications: {component: NotificationsScreen, roles: ROLES}},
+  WhileSignedIn: NotificationListener,
+  syncInBackground: displayMissedAlerts,
+};

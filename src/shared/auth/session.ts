@@ -78,6 +78,7 @@ export async function openSession(options: SessionOptions) {
   });
   const stopPersisting = await persistCache(queryClient, belongings.cache, device.appVersion);
   let socketGrace: Timer | undefined;
+  let isClosed = false;
 
   async function fetchMe() {
     try {
@@ -144,8 +145,10 @@ export async function openSession(options: SessionOptions) {
     /** Fetches the reads of these topics again. Writes over REST and `changed` frames already do. */
     refresh: cache.refresh,
     wake,
+    isClosed: () => isClosed,
 
     async close() {
+      isClosed = true;
       clearTimeout(socketGrace);
       subscriptions.forEach(unsubscribe => unsubscribe());
       [api, live, profile].forEach(part => part.close());

@@ -1,38 +1,64 @@
-import type {NotificationKind, NotificationSubject, Role} from '@vanside/contract';
-import {sql, type Db} from '../../platform/db';
+import type {NotificationKind, NotificationSubject, PushMessage, Role} from '@vanside/contract';
+import {sql, type Db, type Sql} from '../../platform/db';
+import {announce, only} from '../../platform/live';
+import {enqueuePushes} from './push-job';
+import {IS_DELIVERABLE, MESSAGE_COLUMNS} from './queries';
 
-/** Title and body show on a lock screen, so they carry no HR or discipline detail. */
-export interface Notice {
+/** `title` and `body` are displayed on a lock screen, so they carry no HR or discipline detail. */
+interface Notice {
   kind: NotificationKind;
   title: string;
   body: string;
   subject: NotificationSubject;
   subjectId: string | null;
-  /** Whom the text names or quotes, so that it goes when their account does. */
+  /** The person whom the text names or quotes. Deleting their account deletes the notification. */
   aboutPersonId?: string;
 }
 
-/** Call it in the transaction that caused the notices, once for all of them. */
-export async function notify(tx: Db, notices: (Notice & {personId: string})[], now: Date) {
-  if (notices.length === 0) return;
-  await tx.run(sql`
-    insert into notifications (person_id, kind, title, body, subject, subject_id, about_person_id, created_at)
-    select notice.*, ${now} from json_to_recordset(${JSON.stringify(notices)}) as notice(
-      "personId" uuid, kind text, title text, body text, subject text, "subjectId" uuid, "aboutPersonId" uuid)`);
+const NOTICE_RECORD = sql`notification(
+  "personId" uuid, kind text, title text, body text, subject text, "subjectId" text, "aboutPersonId" uuid)`;
+
+/** `source` is a from-list that pairs each `notification` with its recipient, `person`. */
+async function insertAndDeliver(tx: Db, source: Sql, now: Date) {
+  const inserted = await tx.all<PushMessage & {hasPushToken: boolean}>(sql`
+    insert into notifications as notification (
+      person_id, kind, title, body, subject, subject_id, about_person_id, created_at)
+    select person.id, kind, title, body, subject, "subjectId", "aboutPersonId", ${now}
+    from ${source} where ${IS_DELIVERABLE}
+    returning ${MESSAGE_COLUMNS},
+      (select push_token is not null from people where id = notification.person_id) as has_push_token`);
+
+  const pushIds: string[] = [];
+  for (const {hasPushToken, ...message} of inserted) {
+    announce(tx, only(message.personId), {type: 'notification.new', data: message});
+    if (hasPushToken) pushIds.push(message.id);
+  }
+  await enqueuePushes(tx, pushIds);
 }
 
-export async function notifyStaff(
+/**
+ * Call it once, in the transaction that caused `notices`. A recipient who is inactive, or has the
+ * kind switched off, gets no row, which silences every delivery path.
+ */
+export async function notify(tx: Db, notices: (Notice & {personId: string})[], now: Date) {
+  if (notices.length === 0) return;
+  // `limit 1` forces an index lookup per notice: the planner cannot estimate a JSON row count.
+  const source = sql`
+    json_to_recordset(${JSON.stringify(notices)}) as ${NOTICE_RECORD},
+    lateral (select * from people where id = notification."personId" limit 1) person`;
+  await insertAndDeliver(tx, source, now);
+}
+
+/** As `notify`, for everyone in the fleet who has one of `roles`. */
+export function notifyStaff(
   tx: Db,
   fleetId: string,
   roles: readonly Role[],
   notice: Notice,
   now: Date,
 ) {
-  const staff = await tx.all<{personId: string}>(sql`
-    select id as person_id from people where fleet_id = ${fleetId} and role = any(${roles}) and active`);
-  await notify(
-    tx,
-    staff.map(person => ({...notice, ...person})),
-    now,
-  );
+  const source = sql`
+    json_to_record(${JSON.stringify(notice)}) as ${NOTICE_RECORD}
+    join people person on person.fleet_id = ${fleetId} and person.role = any(${roles})`;
+  return insertAndDeliver(tx, source, now);
 }

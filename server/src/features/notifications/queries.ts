@@ -1,0 +1,60 @@
+import {ALERT_TTL_MS, DAY_MS, type NotificationRecord, type PushMessage} from '@vanside/contract';
+import type {Caller} from '../../platform/caller';
+import {empty, selectPage, sql, type Db} from '../../platform/db';
+
+const MAX_CATCH_UP_COUNT = 20;
+const RETENTION_MS = 30 * DAY_MS;
+
+/** The fields of a `PushMessage`, from the alias `notification`. */
+export const MESSAGE_COLUMNS = sql`
+  notification.id, notification.person_id, notification.kind, notification.title, notification.body,
+  notification.subject, notification.subject_id, notification.created_at`;
+
+/** True when the alias `person` is active and has not switched off the kind of `notification`. */
+export const IS_DELIVERABLE = sql`
+  person.active and case notification.kind
+    when 'route' then person.notify_route
+    when 'safety' then person.notify_safety
+    when 'hr' then person.notify_hr
+    else true end`;
+
+export function listNotifications(
+  db: Db,
+  {personId}: Caller,
+  query: {limit: number; cursor?: string; unreadOnly?: boolean},
+) {
+  const select = sql`
+    select ${MESSAGE_COLUMNS}, read_at from notifications notification
+    where person_id = ${personId} ${query.unreadOnly ? sql`and read_at is null` : empty}`;
+  return selectPage<NotificationRecord>(db, select, query, {by: ['createdAt', 'id']});
+}
+
+export async function countUnread(db: Db, {personId}: Caller) {
+  const {count} = await db.one<{count: number}>(sql`
+    select count(*) from notifications where person_id = ${personId} and read_at is null`);
+  return count;
+}
+
+/**
+ * The catch-up list, oldest first. It is a time window and not a cursor, because transactions commit
+ * out of `created_at` order. The limit applies before the unread filter, so that reading one
+ * notification never moves an older one into the list.
+ */
+export function listRecentUnread(db: Db, {personId, sessionId}: Caller, now: Date) {
+  return db.all<PushMessage>(sql`
+    select ${MESSAGE_COLUMNS}
+    from (
+      select * from notifications
+      where person_id = ${personId} and created_at >= greatest(
+        ${new Date(now.getTime() - ALERT_TTL_MS)},
+        (select created_at from sessions where id = ${sessionId}))
+      order by created_at desc, id desc limit ${MAX_CATCH_UP_COUNT}) notification
+    join people person on person.id = ${personId}
+    where notification.read_at is null and ${IS_DELIVERABLE}
+    order by notification.created_at, notification.id`);
+}
+
+export async function deleteExpiredNotifications(db: Db, now: Date) {
+  await db.run(sql`
+    delete from notifications where created_at < ${new Date(now.getTime() - RETENTION_MS)}`);
+}

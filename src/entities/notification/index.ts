@@ -1,0 +1,4 @@
+export {getPermissionReason} from './model/permissionReason';
+export {useUnreadNotificationCount} from './model/useUnreadNotificationCount';
+export {NotificationBell} from './ui/NotificationBell';
+export {NotificationPermissionBanner} from './ui/NotificationPermissionBanner';

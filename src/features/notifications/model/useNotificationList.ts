@@ -1,0 +1,35 @@
+import {routes, type NotificationRecord} from '@vanside/contract';
+import {useCallback, useState} from 'react';
+import {useToast} from '@/components/ui/toast';
+import {useUnreadNotificationCount} from '@/entities/notification';
+import {usePages, useWrite} from '@/shared/api';
+import {useFleetClock} from '@/shared/lib';
+import {useOpenNotification} from './useOpenNotification';
+
+export function useNotificationList() {
+  const [unreadOnly, setUnreadOnly] = useState(false);
+  const query = usePages(routes.listNotifications, {query: {unreadOnly}});
+  const unreadCount = useUnreadNotificationCount() ?? 0;
+  const openNotification = useOpenNotification();
+  const clock = useFleetClock();
+  const toast = useToast();
+  const markAll = useWrite(routes.markAllNotificationsRead, {
+    action: 'Marking as read',
+    onError: error => toast(error.message, {tone: 'danger'}),
+  });
+  const getSectionTitle = useCallback(
+    ({createdAt}: NotificationRecord) => clock.dayOf(createdAt, 'dddd, MMM D'),
+    [clock],
+  );
+
+  return {
+    query,
+    unreadCount,
+    unreadOnly,
+    setUnreadOnly,
+    getSectionTitle,
+    openNotification,
+    isMarkingAllRead: markAll.isPending,
+    markAllRead: () => markAll.mutate({}),
+  };
+}
