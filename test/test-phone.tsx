@@ -7,9 +7,9 @@ import type {
   PermissionName,
   PermissionState,
   SignatureSurfaceProps,
-  Tokens,
   VideoSurfaceProps,
 } from '@/shared/device';
+import {createMemoryStorage} from './memory-storage';
 import {createScriptedServer} from './scripted-server';
 
 const photo = {uri: 'file:///tmp/photo.jpg', name: 'photo.jpg', type: 'image/jpeg'};
@@ -47,10 +47,9 @@ function createEmitter() {
 
 /** A phone held in memory, with the server it talks to and a view of what the app did to it. */
 export function createTestPhone({signedIn = true} = {}) {
-  let tokens: Tokens | null = signedIn ? {accessToken: 'access', refreshToken: 'refresh'} : null;
+  const tokens = signedIn ? {accessToken: 'access', refreshToken: 'refresh'} : null;
   const server = createScriptedServer();
-  const stored = new Map<string, string>();
-  const files = new Set<string>();
+  const {vault, storage, files, storedValues, fileNames} = createMemoryStorage(tokens);
   const shown: PushMessage[] = [];
   const taps = createEmitter();
   const pushes = createEmitter();
@@ -65,24 +64,9 @@ export function createTestPhone({signedIn = true} = {}) {
     appVersion: '1.0.0',
     country: () => 'US',
     ...server.network,
-    vault: {
-      read: async () => tokens,
-      write: async next => void (tokens = next),
-      clear: async () => void (tokens = null),
-    },
-    storage: {
-      getItem: async key => stored.get(key) ?? null,
-      setItem: async (key, value) => void stored.set(key, value),
-      removeItem: async key => void stored.delete(key),
-      getAllKeys: async () => [...stored.keys()],
-    },
-    files: {
-      keep: async (_file, name) => void files.add(name),
-      uriOf: async name => (files.has(name) ? `file:///kept/${name}` : null),
-      remove: async name => void files.delete(name),
-      list: async () => [...files],
-      toFormData: async () => new FormData(),
-    },
+    vault,
+    storage,
+    files,
     permissions: {
       check: async name => permissions[name],
       async request(name) {
@@ -113,8 +97,8 @@ export function createTestPhone({signedIn = true} = {}) {
   return {
     device,
     server,
-    stored,
-    files,
+    stored: storedValues,
+    files: fileNames,
     permissions,
     shown,
     tapNotification: taps.emit,
