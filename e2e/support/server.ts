@@ -9,7 +9,7 @@ interface NewPerson {
   role: Role;
 }
 
-type SignedIn = NewPerson & {id: string; phone: string; accessToken: string};
+type SignedIn = NewPerson & {id: string; phone: string; accessToken: string; refreshToken: string};
 export type Person = SignedIn & Client;
 
 interface NewFleet<Key extends string> {
