@@ -4,16 +4,22 @@ import type {KeyValueStorage} from '@/shared/device';
 import {storedValues} from '@/shared/lib/storage';
 import {useSession} from './contexts';
 
+const getDraftKey = (name: string) => `drafts/${name}`;
+
+/** Reads the draft that `useDraft` stored under `name`, without subscribing to it. */
+export const readDraft = <Draft>(storage: KeyValueStorage, name: string, format = 1) =>
+  storedValues<Draft>(storage, format).read(getDraftKey(name));
+
 function createDraft<Draft>(storage: KeyValueStorage, name: string, blank: Draft, format: number) {
   const drafts = storedValues<Draft>(storage, format);
-  const key = `drafts/${name}`;
+  const key = getDraftKey(name);
   const store = createStore(() => ({draft: blank, isLoaded: false}));
 
   return {
     store,
     async load() {
       const stored = await drafts.read(key).catch(() => undefined);
-      // Whatever was typed in the meantime is newer.
+      // A value set during the read is newer than the stored one.
       if (!store.getState().isLoaded) store.setState({draft: stored ?? blank, isLoaded: true});
     },
     setDraft(next: Draft | ((draft: Draft) => Draft)) {
