@@ -7,9 +7,10 @@ import {readMe, savePushToken, saveToggles} from './queries';
 export const handlers = [
   handle(routes.getMe, ({caller, now}, {db}) => readMe(db, caller, now)),
 
-  handle(routes.updateMe, ({caller, body: {pushToken, ...toggles}, now}, {db}) =>
+  handle(routes.updateMe, ({caller, body: {pushToken, ...toggles}, now}, {db, push}) =>
     db.transaction(async tx => {
-      if (pushToken !== undefined) await savePushToken(tx, caller, pushToken);
+      // Without a push sender no token is stored, so `notify` enqueues no push job.
+      if (pushToken !== undefined) await savePushToken(tx, caller, push ? pushToken : null);
       if (Object.keys(toggles).length > 0) {
         await saveToggles(tx, caller, toggles);
         announceChange(tx, only(caller.personId), 'people');

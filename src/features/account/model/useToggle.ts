@@ -1,24 +1,17 @@
-import {routes, type ToggledKind} from '@vanside/contract';
+import {TOGGLE_FIELDS, routes, type ToggledKind} from '@vanside/contract';
 import {useToast} from '@/components/ui/toast';
 import {useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
-import {useDevice} from '@/shared/device';
 
-const FIELDS = {route: 'notifyRoute', safety: 'notifySafety', hr: 'notifyHR'} as const;
-
-/** One notification switch. It moves at once, and moves back if the server can't be told. */
+/** One notification switch. `value` updates optimistically, and reverts if the save fails. */
 export function useToggle(kind: ToggledKind) {
-  const field = FIELDS[kind];
+  const field = TOGGLE_FIELDS[kind];
   const me = useMe();
   const {profile} = useSession();
-  const {push} = useDevice();
   const toast = useToast();
   const save = useWrite(routes.updateMe, {
     action: 'Changing notifications',
-    onSuccess(saved) {
-      profile.setMe(saved);
-      push?.setEnabled(kind, saved[field]);
-    },
+    onSuccess: saved => profile.setMe(saved),
     onError: error => toast(error.message, {tone: 'danger'}),
   });
 

@@ -1,19 +1,20 @@
 import {TOGGLED_KINDS, type Role, type ToggledKind} from '@vanside/contract';
 import {Card} from '@/components/ui/card';
 import {SwitchRow} from '@/components/ui/switch';
+import {NotificationPermissionBanner} from '@/entities/notification';
 import {useToggle} from '../model/useToggle';
 
 const LABELS = {route: 'Route updates', safety: 'Safety alerts', hr: 'HR requests'};
 
-// A role gets a switch for each kind that it can be sent.
+// A role gets a switch only for the kinds that the server sends to it.
 const HINTS: Record<Role, Partial<Record<ToggledKind, string>>> = {
   Driver: {
-    route: 'Your route is set or changed',
+    route: 'Your route is set, changed or removed',
     safety: 'A new safety event',
     hr: 'HR answers your request',
   },
   Dispatcher: {safety: 'A driver disputes an event'},
-  HR: {safety: 'A driver disputes an event', hr: 'A driver sends a request'},
+  HR: {hr: 'A driver sends a request'},
 };
 
 function KindSwitch({kind, hint}: {kind: ToggledKind; hint?: string}) {
@@ -23,10 +24,13 @@ function KindSwitch({kind, hint}: {kind: ToggledKind; hint?: string}) {
 export function NotificationSwitches({role}: {role: Role}) {
   const hints = HINTS[role];
   return (
-    <Card divided>
-      {TOGGLED_KINDS.filter(kind => kind in hints).map(kind => (
-        <KindSwitch key={kind} kind={kind} hint={hints[kind]} />
-      ))}
-    </Card>
+    <>
+      <NotificationPermissionBanner />
+      <Card divided>
+        {TOGGLED_KINDS.filter(kind => kind in hints).map(kind => (
+          <KindSwitch key={kind} kind={kind} hint={hints[kind]} />
+        ))}
+      </Card>
+    </>
   );
 }
