@@ -1,3 +1,7 @@
 import type {Feature} from '../../platform/feature';
+import {downloadClipJob} from './clip-download';
+import {handlers} from './routes';
 
-export const safety: Feature = {handlers: []};
+export {safetyEventImporter} from './importer';
+
+export const safety: Feature = {handlers, jobs: [downloadClipJob]};

@@ -1,0 +1,113 @@
+import {object} from 'yup';
+import {DRIVERS, ROLES, STAFF, aNumber, idParams, pageOf, route, textField} from '../core';
+import {batchAnswer, batchOf} from '../imports';
+import {
+  newSafetyEventBody,
+  safetyDecisionBody,
+  safetyDisputeBody,
+  safetyEventFields,
+  safetyEventQuery,
+} from './inputs';
+import {safetyEventDetailSchema, safetyEventSchema, safetySummarySchema} from './schemas';
+
+export const safetyRoutes = {
+  listSafetyEvents: route({
+    method: 'GET',
+    path: '/safety-events',
+    summary: "Safety events: a driver's own, or for staff their fleet's",
+    access: ROLES,
+    query: safetyEventQuery,
+    response: pageOf(safetyEventSchema),
+    topics: ['safety-events', 'people', 'fleet'],
+  }),
+  getSafetySummary: route({
+    method: 'GET',
+    path: '/safety-events/summary',
+    summary: "The driver's count of unreviewed events, and the date of their last event",
+    access: DRIVERS,
+    response: safetySummarySchema,
+    topics: ['safety-events'],
+  }),
+  countSafetyDisputes: route({
+    method: 'GET',
+    path: '/safety-events/disputes/count',
+    summary: 'The number of disputes that await a decision',
+    access: STAFF,
+    response: object({count: aNumber}),
+    topics: ['safety-events'],
+  }),
+  getSafetyEvent: route({
+    method: 'GET',
+    path: '/safety-events/:id',
+    summary: "One event, with a newly signed videoUrl, that day's route and that week's score",
+    access: ROLES,
+    params: idParams,
+    response: safetyEventDetailSchema,
+    topics: ['safety-events', 'scores', 'assignments', 'fleet'],
+  }),
+  createSafetyEvent: route({
+    method: 'POST',
+    path: '/safety-events',
+    summary: 'Logs an event manually',
+    access: STAFF,
+    body: newSafetyEventBody,
+    status: 201,
+    response: safetyEventDetailSchema,
+    topics: ['safety-events', 'scores'],
+  }),
+  reviewSafetyEvent: route({
+    method: 'POST',
+    path: '/safety-events/:id/review',
+    summary: 'Marks an event as reviewed by its driver',
+    access: DRIVERS,
+    params: idParams,
+    response: safetyEventDetailSchema,
+    topics: ['safety-events'],
+  }),
+  disputeSafetyEvent: route({
+    method: 'POST',
+    path: '/safety-events/:id/dispute',
+    summary: 'Disputes an event, with a reason',
+    access: DRIVERS,
+    params: idParams,
+    body: safetyDisputeBody,
+    response: safetyEventDetailSchema,
+    topics: ['safety-events'],
+  }),
+  decideSafetyEvent: route({
+    method: 'POST',
+    path: '/safety-events/:id/decision',
+    summary: 'Upholds or dismisses an event, replacing any earlier decision',
+    access: STAFF,
+    params: idParams,
+    body: safetyDecisionBody,
+    response: safetyEventDetailSchema,
+    topics: ['safety-events', 'scores'],
+  }),
+  linkSafetyEvents: route({
+    method: 'PUT',
+    path: '/link/safety-events',
+    summary: 'Adds or updates safety events by externalId',
+    access: {scope: 'safety'},
+    body: batchOf(
+      object({
+        driverExternalId: textField('The driver ID', 100).required(),
+        ...safetyEventFields,
+        externalId: safetyEventFields.externalId.required(),
+        type: safetyEventFields.type.required(),
+        occurredAt: safetyEventFields.occurredAt.required(),
+      }),
+    ),
+    response: batchAnswer,
+    topics: ['safety-events', 'scores'],
+  }),
+  linkSafetyVideo: route({
+    method: 'PUT',
+    path: '/link/safety-events/:externalId/video',
+    summary: "Stores or replaces an event's clip. The body is the MP4 file",
+    access: {scope: 'safety'},
+    params: object({externalId: safetyEventFields.externalId.required()}),
+    streams: 'video/mp4',
+    topics: ['safety-events'],
+  }),
+};

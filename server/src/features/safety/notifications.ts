@@ -1,0 +1,64 @@
+import {countOf, dateInWords, type SafetyEvent} from '@vanside/contract';
+import type {Caller} from '../../platform/caller';
+import {sql, type Db} from '../../platform/db';
+import {notify, notifyStaff} from '../notifications';
+
+// These texts show on a lock screen, so they omit the event's type, reason and outcome.
+
+type EventReference = Pick<SafetyEvent, 'id' | 'driverId' | 'date'>;
+
+const SAFETY_NOTICE = {kind: 'safety', subject: 'safety-event'} as const;
+
+const formatEventDate = ({date}: EventReference) => dateInWords(date, 'ddd, MMM D');
+
+/** Sends each active driver one notification for all their `events`. Returns those drivers' ids. */
+export async function notifyNewEvents(tx: Db, events: EventReference[], now: Date) {
+  const groupsByDriverId = new Map<string, {event: EventReference; eventCount: number}>();
+  for (const event of events) {
+    const eventCount = (groupsByDriverId.get(event.driverId)?.eventCount ?? 0) + 1;
+    groupsByDriverId.set(event.driverId, {event, eventCount});
+  }
+  const inactiveDrivers = await tx.all<{id: string}>(sql`
+    select id from people where id = any(${[...groupsByDriverId.keys()]}) and not active`);
+  for (const {id} of inactiveDrivers) groupsByDriverId.delete(id);
+
+  const notices = [...groupsByDriverId.values()].map(({event, eventCount}) => ({
+    ...SAFETY_NOTICE,
+    personId: event.driverId,
+    ...(eventCount === 1
+      ? {
+          title: 'New safety event',
+          body: `From ${formatEventDate(event)}. Take a look, and tell us if it's wrong.`,
+          subjectId: event.id,
+        }
+      : {
+          title: countOf(eventCount, 'new safety event'),
+          body: 'Take a look, and tell us if any is wrong.',
+          subjectId: null,
+        }),
+  }));
+  await notify(tx, notices, now);
+  return [...groupsByDriverId.keys()];
+}
+
+export function notifyDispute(tx: Db, driver: Caller, event: EventReference, now: Date) {
+  const notice = {
+    ...SAFETY_NOTICE,
+    title: 'Safety event disputed',
+    body: `${driver.name} disputes an event from ${formatEventDate(event)}.`,
+    subjectId: event.id,
+    aboutPersonId: driver.personId,
+  };
+  return notifyStaff(tx, driver.fleetId, ['Dispatcher'], notice, now);
+}
+
+export function notifyDecision(tx: Db, event: EventReference, now: Date) {
+  const notice = {
+    ...SAFETY_NOTICE,
+    personId: event.driverId,
+    title: 'A decision on your safety event',
+    body: `See what was decided about ${formatEventDate(event)}.`,
+    subjectId: event.id,
+  };
+  return notify(tx, [notice], now);
+}
