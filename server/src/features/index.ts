@@ -19,7 +19,7 @@ import {people, rosterImporter} from './people';
 import {requests} from './requests';
 import {roster} from './roster';
 import {routeTexts} from './route-texts';
-import {safety} from './safety';
+import {safety, safetyEventImporter} from './safety';
 import {scoreImporter, scores} from './scores';
 import {signIn} from './sign-in';
 import {webhooks} from './webhooks';
@@ -34,7 +34,7 @@ export const features: Feature[] = [
   fleet,
   health,
   home,
-  importsOf([rosterImporter, routesImporter, scoreImporter]),
+  importsOf([rosterImporter, routesImporter, safetyEventImporter, scoreImporter]),
   inspections,
   linkKeys,
   media,

@@ -1,7 +1,8 @@
 import {countOf, dateInWords, type SafetyEvent} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
 import {sql, type Db} from '../../platform/db';
-import {notify, notifyStaff} from '../notifications';
+import type {Audience} from '../../platform/live';
+import {markSubjectRead, notify, notifyStaff} from '../notifications';
 
 // These texts show on a lock screen, so they omit the event's type, reason and outcome.
 
@@ -61,4 +62,8 @@ export function notifyDecision(tx: Db, event: EventReference, now: Date) {
     subjectId: event.id,
   };
   return notify(tx, [notice], now);
+}
+
+export function markEventNotificationsRead(tx: Db, audience: Audience, eventId: string, now: Date) {
+  return markSubjectRead(tx, audience, {subject: 'safety-event', subjectId: eventId}, now);
 }

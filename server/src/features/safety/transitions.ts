@@ -6,9 +6,9 @@ import {
 import {inScope, type Caller} from '../../platform/caller';
 import {sql, type Db} from '../../platform/db';
 import {conflict, found} from '../../platform/errors';
-import {announceChange, staffAnd} from '../../platform/live';
+import {announceChange, only, staffAnd} from '../../platform/live';
 import {recountScores} from '../scores';
-import {notifyDecision, notifyDispute} from './notifications';
+import {markEventNotificationsRead, notifyDecision, notifyDispute} from './notifications';
 
 type LockedEvent = Pick<
   SafetyEventDetail,
@@ -35,6 +35,7 @@ export async function reviewEvent(tx: Db, driver: Caller, eventId: string, now: 
   const event = await lockEvent(tx, driver, eventId);
   if (event.reviewedAt) return;
   await tx.run(sql`update safety_events set reviewed_at = ${now} where id = ${eventId}`);
+  await markEventNotificationsRead(tx, only(event.driverId), eventId, now);
   announceChange(tx, staffAnd(driver.fleetId, [event.driverId]), 'safety-events');
 }
 
@@ -60,6 +61,7 @@ export async function disputeEvent(
       reviewed_at = coalesce(reviewed_at, ${now}),
       upheld_at = null, decider_id = null, decision_comment = null
     where id = ${eventId}`);
+  await markEventNotificationsRead(tx, only(event.driverId), eventId, now);
   await notifyDispute(tx, driver, event, now);
   announceChange(tx, staffAnd(driver.fleetId, [event.driverId]), 'safety-events');
 }
@@ -80,6 +82,7 @@ export async function decideEvent(
       upheld_at = ${outcome === 'Upheld' ? now : null},
       dismissed_at = ${outcome === 'Dismissed' ? now : null}
     where id = ${eventId}`);
+  await markEventNotificationsRead(tx, staffAnd(staff.fleetId), eventId, now);
   await notifyDecision(tx, event, now);
   await recountScores(tx, [event.date], {
     fleetId: staff.fleetId,
