@@ -13,8 +13,8 @@ import {TabBar} from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-// Each screen draws its own header.
-const screenOptions = {headerShown: false};
+// Each screen draws its own header. Only the full-screen video player leaves portrait.
+const screenOptions = {headerShown: false, orientation: 'portrait_up'} as const;
 
 /** The same screen with other params is another screen, with a state of its own. */
 const idOf = ({params}: {params?: object}) => JSON.stringify(params ?? {});
