@@ -33,6 +33,11 @@ test('shows a message on its kind’s channel, with its text as text', async () 
   });
 });
 
+test('sets the Android timestamp to createdAt', async () => {
+  const {android} = await show(message('5'));
+  expect(android?.timestamp).toBe(Date.UTC(2027, 0, 7, 15, 10));
+});
+
 test('reports a tap, and not a dismissal', async () => {
   const opened = jest.fn();
   const stop = notifier.onOpen(opened);
