@@ -50,3 +50,6 @@ export const documentRecordSchema = documentSchema.shape({
   sealMatches: aFlag.nullable(),
 });
 export type DocumentRecord = InferType<typeof documentRecordSchema>;
+
+export const isAwaitingSignature = ({status, withdrawnAt}: IssuedDocument) =>
+  status === 'Pending' && !withdrawnAt;

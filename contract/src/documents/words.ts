@@ -23,6 +23,10 @@ const TRAIL_STEP_NAMES: Record<TrailStep, string> = {
 export const trailEntryTitle = ({step, actorName}: TrailEntry) =>
   actorName ? `${TRAIL_STEP_NAMES[step]} by ${actorName}` : TRAIL_STEP_NAMES[step];
 
+/** The 8-character prefix of `signInId` is enough to compare the sessions of two trail entries. */
+export const formatSignInLabel = (signInId: string, verifiedAtLabel: string) =>
+  `Sign-in ${signInId.slice(0, 8)}, PIN verified ${verifiedAtLabel}`;
+
 export const SIGNING_MEANING =
   "Signing confirms you received and read this document. It doesn't mean you agree with it.";
 

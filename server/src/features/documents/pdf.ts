@@ -3,6 +3,7 @@ import {
   DOCUMENT_KIND_NAMES,
   SIGNING_MEANING,
   dateInWords,
+  formatSignInLabel,
   sealVerdict,
   trailEntryTitle,
   type DocumentRecord,
@@ -96,16 +97,15 @@ function writeSignature(
   write(pdf, 'small', timeOf(record.signedAt));
 }
 
-function writeTrailEntry(pdf: Pdf, entry: TrailEntry, timeOf: TimeFormat) {
+function writeTrailEntry(pdf: Pdf, entry: TrailEntry, formatTime: TimeFormat) {
   reserve(pdf, 50);
   const x = LEFT + TRAIL_TIME_WIDTH;
   const top = pdf.y;
-  write(pdf, 'small', timeOf(entry.at), {y: top + 2, width: TRAIL_TIME_WIDTH});
+  write(pdf, 'small', formatTime(entry.at), {y: top + 2, width: TRAIL_TIME_WIDTH});
   write(pdf, 'strong', trailEntryTitle(entry), {x, y: top});
   if (entry.reason) write(pdf, 'body', `“${entry.reason}”`, {x});
   if (entry.signInId && entry.signedInAt) {
-    const signIn = entry.signInId.slice(0, 8);
-    write(pdf, 'small', `Sign-in ${signIn}, PIN verified ${timeOf(entry.signedInAt)}`, {x});
+    write(pdf, 'small', formatSignInLabel(entry.signInId, formatTime(entry.signedInAt)), {x});
   }
   if (entry.previousSeal) write(pdf, 'small', `Seal before this:\n${entry.previousSeal}`, {x});
   pdf.y += 6;
