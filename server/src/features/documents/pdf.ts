@@ -29,6 +29,8 @@ const FULL_DATE = 'MMMM D, YYYY';
 const SIGNATURE_WIDTH = 230;
 const SIGNATURE_HEIGHT = 56;
 const TRAIL_TIME_WIDTH = 140;
+const TRAIL_ENTRY_HEIGHT = 42;
+const SEAL_HEIGHT = 100;
 
 type TimeFormat = (instant: string) => string;
 
@@ -128,7 +130,7 @@ export async function renderPdf(
   const {record} = evidence;
   const signature = evidence.signature && (await printableSignature(evidence.signature));
   const kindName = DOCUMENT_KIND_NAMES[record.kind];
-  const timeOf = timeFormatIn(fleet.timezone);
+  const formatTime = timeFormatIn(fleet.timezone);
   const pdf = openPdf({
     Title: `${kindName}: ${record.driverName}`,
     Author: fleet.name,
@@ -140,10 +142,11 @@ export async function renderPdf(
   writeSection(pdf, 'Statement', record.body);
   writeSection(pdf, 'Goals', record.goals);
   writeSection(pdf, "Driver's comment", record.comment);
-  writeSignature(pdf, record, signature, timeOf);
-  heading(pdf, 'Trail', 80);
-  for (const entry of record.trail) writeTrailEntry(pdf, entry, timeOf);
-  writeSeal(pdf, record, timeOf(now.toISOString()));
+  writeSignature(pdf, record, signature, formatTime);
+  // Reserves room for both sections, so that the seal does not land alone on the last page.
+  heading(pdf, 'Trail', record.trail.length * TRAIL_ENTRY_HEIGHT + SEAL_HEIGHT);
+  for (const entry of record.trail) writeTrailEntry(pdf, entry, formatTime);
+  writeSeal(pdf, record, formatTime(now.toISOString()));
   writeFooters(pdf, `${kindName} · ${record.id}`);
 
   pdf.end();
