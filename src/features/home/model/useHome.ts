@@ -19,8 +19,11 @@ export function useHome() {
     title: greeting(name, clock.wallTime(now).time),
     subtitle: dateInWords(clock.today, 'dddd, MMMM D'),
     query: {...query, data: day},
-    /** False while all that the phone has is from another day. */
+    /** False while the cached response is for another date. */
     isCurrent: query.data?.date === clock.today,
-    away: day?.absence && day.absence.startDate <= day.date && absenceToday(day.absence, day.date),
+    absenceNotice:
+      day?.absence && day.absence.startDate <= day.date
+        ? absenceToday(day.absence, day.date)
+        : undefined,
   };
 }

@@ -1,36 +1,17 @@
 import {formatRouteSummary, type Assignment, type Today} from '@vanside/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Route from 'lucide-react-native/icons/route';
 import {View} from 'react-native';
 import {Card} from '@/components/ui/card';
 import {Icon} from '@/components/ui/icon';
 import {Text} from '@/components/ui/text';
 import {useFleetClock} from '@/shared/lib';
-import {EmptyState} from '@/shared/ui/EmptyState';
+import {NoRoute, type NoRouteProps} from './NoRoute';
 import {TodaysRoute} from './TodaysRoute';
-
-function NoRoute({isCurrent}: {isCurrent: boolean}) {
-  return isCurrent ? (
-    <EmptyState
-      icon={Route}
-      title="No route assigned yet"
-      message="It shows here as soon as dispatch assigns it. Pull down to check."
-    />
-  ) : (
-    <EmptyState
-      icon={CloudOff}
-      tone="caution"
-      title="Today's route hasn't loaded"
-      message="If you have one, it shows here as soon as you have a signal."
-    />
-  );
-}
 
 function NextRoute({route, stationToday}: {route: Assignment; stationToday?: string}) {
   const clock = useFleetClock();
   return (
-    <View className="flex-row gap-2 rounded-control bg-page px-3 py-2.5">
+    <View className="flex-row gap-2 rounded-control bg-page px-3 py-2">
       <Icon as={CalendarClock} size={18} tone="muted" />
       <View className="flex-1 flex-row flex-wrap gap-x-2">
         <Text variant="label">{clock.day(route.date, 'ddd, MMM D')}</Text>
@@ -43,16 +24,11 @@ function NextRoute({route, stationToday}: {route: Assignment; stationToday?: str
   );
 }
 
-export function DayCard({
-  day: {assignment, nextAssignment},
-  isCurrent,
-}: {
-  day: Today;
-  isCurrent: boolean;
-}) {
+export function DayCard({day, ...noRouteProps}: {day: Today} & NoRouteProps) {
+  const {assignment, nextAssignment} = day;
   return (
     <Card aria-label="Today's route">
-      {assignment ? <TodaysRoute assignment={assignment} /> : <NoRoute isCurrent={isCurrent} />}
+      {assignment ? <TodaysRoute assignment={assignment} /> : <NoRoute {...noRouteProps} />}
       {nextAssignment && <NextRoute route={nextAssignment} stationToday={assignment?.station} />}
     </Card>
   );

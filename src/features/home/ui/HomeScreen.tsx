@@ -1,6 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import {Banner} from '@/components/ui/banner';
 import {Skeleton} from '@/components/ui/skeleton';
+import {NotificationBell, NotificationPermissionBanner} from '@/entities/notification';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useHome} from '../model/useHome';
@@ -17,13 +18,18 @@ const skeleton = (
 );
 
 export function HomeScreen() {
-  const {title, subtitle, query, isCurrent, away} = useHome();
+  const {title, subtitle, query, isCurrent, absenceNotice} = useHome();
 
   return (
-    <Screen title={title} subtitle={subtitle} onRefresh={query.refetch}>
-      {!!away && <Banner icon={CalendarOff} {...away} />}
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={<NotificationBell />}
+      onRefresh={query.refetch}>
+      <NotificationPermissionBanner />
+      {absenceNotice && query.data?.assignment && <Banner icon={CalendarOff} {...absenceNotice} />}
       <QueryView query={query} skeleton={skeleton}>
-        {day => <DayCard day={day} isCurrent={isCurrent} />}
+        {day => <DayCard day={day} isCurrent={isCurrent} absenceNotice={absenceNotice} />}
       </QueryView>
       {!query.isPending && <InspectionCard day={query.data} />}
       {query.data && <Updates day={query.data} />}

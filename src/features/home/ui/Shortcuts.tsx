@@ -24,8 +24,8 @@ export function Shortcuts() {
     <View className="flex-row flex-wrap gap-3">
       {SHORTCUTS.map(({label, icon, screen}) => (
         <View key={label} className="grow" style={{flexBasis: TILE_WIDTH * textScale}}>
-          <Card className="items-center gap-1.5 px-1" onPress={() => open(screen)}>
-            <Icon as={icon} size={26} tone="action" />
+          <Card className="items-center gap-1 px-1 py-3" onPress={() => open(screen)}>
+            <Icon as={icon} size={24} tone="action" />
             <Text variant="label" className="text-center">
               {label}
             </Text>

@@ -1,4 +1,5 @@
-import {timeInWords, type Assignment} from '@vanside/contract';
+import {MINUTE_MS, timeInWords, type Assignment} from '@vanside/contract';
+import Clock from 'lucide-react-native/icons/clock';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Divider} from '@/components/ui/card';
@@ -9,10 +10,18 @@ import {timeUntilShift} from '../model/words';
 
 // A longer code would not fit across a small phone in the largest type.
 const DISPLAY_CHARS = 7;
+const URGENT_THRESHOLD_MS = 15 * MINUTE_MS;
 
 function Countdown({date, shiftStart}: Assignment) {
-  const msToGo = useFleetClock().instantOf({date, time: shiftStart}) - useNow();
-  return <Badge tone="action" label={timeUntilShift(msToGo)} />;
+  const remainingMs = useFleetClock().instantOf({date, time: shiftStart}) - useNow();
+  const isUrgent = remainingMs > 0 && remainingMs <= URGENT_THRESHOLD_MS;
+  return (
+    <Badge
+      tone={isUrgent ? 'caution' : 'action'}
+      icon={Clock}
+      label={timeUntilShift(remainingMs)}
+    />
+  );
 }
 
 export function TodaysRoute({assignment}: {assignment: Assignment}) {

@@ -1,4 +1,4 @@
-import {countOf, type Today} from '@vanside/contract';
+import {countOf, daysBetween, type Today} from '@vanside/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -10,6 +10,8 @@ import {TierBadge} from '@/entities/score';
 import {useFleetClock, useToday} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 import {documentsToSign, scoreTrend} from '../model/words';
+
+const ABSENCE_NOTICE_DAYS = 7;
 
 type Part<Name extends keyof Today> = NonNullable<Today[Name]>;
 
@@ -69,7 +71,9 @@ function ComingAbsenceRow({id, type, startDate, endDate}: Part<'absence'>) {
 }
 
 export function Updates({day: {date, score, toSign, toReview, absence}}: {day: Today}) {
-  const comingAbsence = absence && absence.startDate > date ? absence : null;
+  const daysUntilAbsence = absence ? daysBetween(date, absence.startDate) : 0;
+  const comingAbsence =
+    daysUntilAbsence > 0 && daysUntilAbsence <= ABSENCE_NOTICE_DAYS ? absence : null;
   if (!(score ?? toSign ?? toReview ?? comingAbsence)) return null;
   return (
     <Card divided>

@@ -1,5 +1,6 @@
 import type {RosterEntry} from '@vanside/contract';
 import {mostPressingFirst, narrowed, summaryOf} from './filters';
+import {createSectionTitleGetter} from './sections';
 
 const ROUTE = {
   routeCode: 'CX1',
@@ -54,6 +55,26 @@ it('counts nobody who is away as routed, due or lacking a route', () => {
     '2 Inspection due',
     '1 Failed',
   ]);
+});
+
+function listSectionTitles(isToday: boolean) {
+  const getSectionTitle = createSectionTitleGetter(MOST_PRESSING_FIRST, isToday);
+  return [...new Set(MOST_PRESSING_FIRST.map(getSectionTitle))];
+}
+
+it('titles each section with its entry count', () => {
+  expect(listSectionTitles(true)).toEqual([
+    'Need you · 3',
+    'Not ready · 2',
+    'Ready · 1',
+    'Off · 1',
+    'Staff · 1',
+    'Inactive · 1',
+  ]);
+});
+
+it('counts a seen route as ready on a future date', () => {
+  expect(listSectionTitles(false)).toContain('Ready · 2');
 });
 
 it('searches names without accents, and vans, within the chosen group', () => {

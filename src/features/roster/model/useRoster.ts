@@ -4,6 +4,7 @@ import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import {mostPressingFirst, narrowed, summaryOf} from './filters';
+import {createSectionTitleGetter} from './sections';
 
 export type RosterSheet =
   {kind: 'add' | 'day' | 'import'} | {kind: 'assign' | 'handOver'; entry: RosterEntry};
@@ -25,7 +26,11 @@ export function useRoster() {
   const isToday = date === today;
   const query = useRead(routes.getRoster, {query: {date}}, {select: inOrder});
   const people = query.data;
-  const settledSearch = useDeferredValue(search);
+  const deferredSearch = useDeferredValue(search);
+  const visibleEntries = useMemo(
+    () => people && narrowed(people, group, deferredSearch),
+    [people, group, deferredSearch],
+  );
 
   return {
     query,
@@ -35,9 +40,10 @@ export function useRoster() {
     isToday,
     hasDrivers: people?.some(({role}) => role === 'Driver'),
     summary: useMemo(() => people && summaryOf(people, isToday), [people, isToday]),
-    shown: useMemo(
-      () => people && narrowed(people, group, settledSearch),
-      [people, group, settledSearch],
+    visibleEntries,
+    getSectionTitle: useMemo(
+      () => createSectionTitleGetter(visibleEntries ?? [], isToday),
+      [visibleEntries, isToday],
     ),
     group,
     setGroup,

@@ -7,19 +7,19 @@ import {Badge} from '@/components/ui/badge';
 import {Button} from '@/components/ui/button';
 import {ListRow} from '@/components/ui/list-row';
 import {useNavigate} from '@/shared/navigation';
-import {rowFaceOf} from '../model/rowFace';
+import {getRowContent} from '../model/rowContent';
 import type {RosterSheet} from '../model/useRoster';
 
 interface RosterRowProps {
   entry: RosterEntry;
   isToday: boolean;
-  onOffer: (sheet: RosterSheet) => void;
+  onOpenSheet: (sheet: RosterSheet) => void;
 }
 
-export const RosterRow = memo(function RosterRow({entry, isToday, onOffer}: RosterRowProps) {
+export const RosterRow = memo(function RosterRow({entry, isToday, onOpenSheet}: RosterRowProps) {
   const {open} = useNavigate();
   const {id, name, assignment} = entry;
-  const {subtitle, badge, offer} = rowFaceOf(entry, isToday);
+  const {subtitle, badge, action} = getRowContent(entry, isToday);
 
   return (
     <View className="gap-3">
@@ -29,24 +29,24 @@ export const RosterRow = memo(function RosterRow({entry, isToday, onOffer}: Rost
         subtitle={subtitle}
         trailing={badge && <Badge {...badge} />}
         action={
-          offer === 'assign' && (
+          action === 'assign' && (
             <Badge
               tone="action"
               label="Assign"
               aria-label={`Assign a route to ${name}`}
-              onPress={() => onOffer({kind: offer, entry})}
+              onPress={() => onOpenSheet({kind: action, entry})}
             />
           )
         }
         onPress={() => open('Person', {id})}
       />
-      {offer === 'handOver' && (
+      {action === 'handOver' && (
         <Button
           variant="outline"
           size="medium"
           icon={ArrowRightLeft}
           label={`Hand over ${assignment?.routeCode}`}
-          onPress={() => onOffer({kind: offer, entry})}
+          onPress={() => onOpenSheet({kind: action, entry})}
         />
       )}
     </View>

@@ -1,10 +1,11 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Upload from 'lucide-react-native/icons/upload';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Users from 'lucide-react-native/icons/users';
 import {Fab} from '@/components/ui/fab';
 import {IconButton} from '@/components/ui/icon-button';
+import {NotificationBell} from '@/entities/notification';
+import {useNavigate} from '@/shared/navigation';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ItemList} from '@/shared/ui/ItemList';
 import {Screen} from '@/shared/ui/Screen';
@@ -16,8 +17,9 @@ import {RosterSummary} from './RosterSummary';
 
 export function RosterScreen() {
   const roster = useRoster();
-  const {query, shown, isToday, hasDrivers, group, search, setSheet, showEveryone} = roster;
-  const addPerson = () => setSheet({kind: 'add'});
+  const {query, visibleEntries, isToday, hasDrivers, group, search, setSheet, showEveryone} =
+    roster;
+  const {open} = useNavigate();
 
   return (
     <Screen
@@ -28,24 +30,22 @@ export function RosterScreen() {
         <>
           <IconButton
             variant="header"
-            icon={CalendarDays}
-            label="Choose a day"
-            onPress={() => setSheet({kind: 'day'})}
-          />
-          <IconButton
-            variant="header"
             icon={Upload}
             label="Import"
             onPress={() => setSheet({kind: 'import'})}
           />
+          <NotificationBell />
         </>
       }
-      fab={<Fab icon={UserRoundPlus} label="Add a person" onPress={addPerson} />}>
+      fab={
+        <Fab icon={UserRoundPlus} label="Add a person" onPress={() => setSheet({kind: 'add'})} />
+      }>
       <ItemList
-        items={shown}
+        items={visibleEntries}
         query={query}
         keyOf={entry => entry.id}
-        renderItem={entry => <RosterRow entry={entry} isToday={isToday} onOffer={setSheet} />}
+        sectionOf={roster.getSectionTitle}
+        renderItem={entry => <RosterRow entry={entry} isToday={isToday} onOpenSheet={setSheet} />}
         header={<RosterSummary roster={roster} />}
         empty={
           <EmptyState
@@ -56,12 +56,12 @@ export function RosterScreen() {
         }
         footer={
           !hasDrivers &&
-          !!shown?.length && (
+          !!visibleEntries?.length && (
             <EmptyState
               icon={Users}
               title="No drivers yet"
-              message="Add them one by one, or import your roster file with the arrow above."
-              action={{label: 'Add a driver', onPress: addPerson}}
+              message="Import your list of drivers, or add them one by one."
+              action={{label: 'Import drivers', onPress: () => open('Import', {kind: 'roster'})}}
             />
           )
         }

@@ -1,29 +1,29 @@
 import {countOf, formatRouteSummary, rosterStandingOf, type RosterEntry} from '@vanside/contract';
 import type {Tone} from '@/components/ui/theme';
 
-interface Mark {
+interface RowBadge {
   label: string;
   tone: Tone;
 }
 
-interface RowFace {
+interface RowContent {
   subtitle: string;
-  badge?: Mark;
-  offer?: 'assign' | 'handOver';
+  badge?: RowBadge;
+  action?: 'assign' | 'handOver';
 }
 
-const CALLED_OUT: Mark = {label: 'Called out', tone: 'danger'};
-const TIME_OFF: Mark = {label: 'Time off', tone: 'info'};
-const INACTIVE: Mark = {label: 'Inactive', tone: 'neutral'};
+const CALLED_OUT: RowBadge = {label: 'Called out', tone: 'danger'};
+const TIME_OFF: RowBadge = {label: 'Time off', tone: 'info'};
+const INACTIVE: RowBadge = {label: 'Inactive', tone: 'neutral'};
 
-function whyAway({active, role, absence}: RosterEntry): Mark {
+function getAbsenceBadge({active, role, absence}: RosterEntry): RowBadge {
   if (!active) return INACTIVE;
   if (role !== 'Driver') return {label: role, tone: 'neutral'};
   return absence === 'CallOut' ? CALLED_OUT : TIME_OFF;
 }
 
-/** What a person's row says, and what it offers to do about it. */
-export function rowFaceOf(entry: RosterEntry, isToday: boolean): RowFace {
+/** The subtitle, badge and inline action of the row for `entry`. */
+export function getRowContent(entry: RosterEntry, isToday: boolean): RowContent {
   const {role, assignment, inspection} = entry;
   const subtitle = assignment ? formatRouteSummary(assignment) : 'No route';
 
@@ -31,8 +31,8 @@ export function rowFaceOf(entry: RosterEntry, isToday: boolean): RowFace {
     case 'needsCover':
       return {
         subtitle: `${assignment?.routeCode} needs cover`,
-        badge: whyAway(entry),
-        offer: 'handOver',
+        badge: getAbsenceBadge(entry),
+        action: 'handOver',
       };
     case 'failed':
       return {
@@ -40,7 +40,7 @@ export function rowFaceOf(entry: RosterEntry, isToday: boolean): RowFace {
         badge: {label: countOf(inspection?.openDefects ?? 0, 'fail'), tone: 'danger'},
       };
     case 'noRoute':
-      return {subtitle, offer: 'assign'};
+      return {subtitle, action: 'assign'};
     case 'notSeen':
       return {subtitle, badge: {label: 'Not seen', tone: 'caution'}};
     case 'inspectionDue':
@@ -52,7 +52,7 @@ export function rowFaceOf(entry: RosterEntry, isToday: boolean): RowFace {
       return {subtitle, badge: {label: 'Ready', tone: 'good'}};
     case 'calledOut':
     case 'timeOff':
-      return {subtitle, badge: whyAway(entry)};
+      return {subtitle, badge: getAbsenceBadge(entry)};
     case 'staff':
       return {subtitle: role};
     case 'inactive':
