@@ -1,1 +1,3 @@
-export const payrollRoutes = {};
+export * from './exports';
+export * from './routes';
+export * from './schemas';

@@ -1,3 +1,6 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const payroll: Feature = {handlers: []};
+export {findLatestExport, saveLatestExport} from './latest-export';
+
+export const payroll: Feature = {handlers};
