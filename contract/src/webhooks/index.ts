@@ -1,1 +1,3 @@
-export const webhookRoutes = {};
+export * from './events';
+export * from './routes';
+export * from './schemas';

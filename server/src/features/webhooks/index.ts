@@ -1,5 +1,10 @@
 import type {Feature} from '../../platform/feature';
+import {deliverWebhook} from './delivery-job';
+import {deleteExpiredDeliveries} from './delivery-log';
+import {handlers} from './routes';
 
 export {emitWebhooks} from './events';
+export {deriveSigningSecret} from './sender';
+export {listWebhooks} from './subscriptions';
 
-export const webhooks: Feature = {handlers: []};
+export const webhooks: Feature = {handlers, jobs: [deliverWebhook, deleteExpiredDeliveries]};

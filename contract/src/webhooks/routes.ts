@@ -1,0 +1,76 @@
+import {object} from 'yup';
+import {STAFF, aString, idParams, listOf, pageOf, pageQuery, route} from '../core';
+import {webhookBody, webhookDeliverySchema, webhookSchema} from './schemas';
+
+export const webhookRoutes = {
+  createWebhook: route({
+    method: 'POST',
+    path: '/webhooks',
+    summary: 'Subscribes a URL to events. Only this response contains the signing secret',
+    access: STAFF,
+    body: webhookBody,
+    status: 201,
+    response: webhookSchema.shape({secret: aString}),
+    topics: ['connections'],
+  }),
+  listWebhooks: route({
+    method: 'GET',
+    path: '/webhooks',
+    summary: "The fleet's webhooks, newest first",
+    access: STAFF,
+    response: object({items: listOf(webhookSchema)}),
+    topics: ['connections'],
+  }),
+  updateWebhook: route({
+    method: 'PUT',
+    path: '/webhooks/:id',
+    summary: "Replaces a webhook's URL and events, and keeps its signing secret",
+    access: STAFF,
+    params: idParams,
+    body: webhookBody,
+    response: webhookSchema,
+    topics: ['connections'],
+  }),
+  deleteWebhook: route({
+    method: 'DELETE',
+    path: '/webhooks/:id',
+    summary: 'Deletes a webhook, its delivery log and its pending retries',
+    access: STAFF,
+    params: idParams,
+    topics: ['connections'],
+  }),
+  testWebhook: route({
+    method: 'POST',
+    path: '/webhooks/:id/test',
+    summary: 'Queues a test event',
+    access: STAFF,
+    params: idParams,
+    topics: ['connections'],
+  }),
+  resendFailedWebhookDeliveries: route({
+    method: 'POST',
+    path: '/webhooks/:id/resend-failed',
+    summary: 'Queues every failed delivery of a webhook again',
+    access: STAFF,
+    params: idParams,
+    topics: ['connections'],
+  }),
+  listWebhookDeliveries: route({
+    method: 'GET',
+    path: '/webhooks/:id/deliveries',
+    summary: "A webhook's delivery log",
+    access: STAFF,
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(webhookDeliverySchema),
+    topics: ['connections', 'people'],
+  }),
+  resendWebhookDelivery: route({
+    method: 'POST',
+    path: '/webhook-deliveries/:id/resend',
+    summary: 'Queues a delivery again, with the same webhook-id',
+    access: STAFF,
+    params: idParams,
+    topics: ['connections'],
+  }),
+};
