@@ -1,3 +1,4 @@
 import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
 
-export const connections: Feature = {handlers: []};
+export const connections: Feature = {handlers};
