@@ -1,4 +1,6 @@
+import {STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {ConnectionsScreen} from './ui/ConnectionsScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const connections: Feature = {};
+export const connections: Feature = {
+  screens: {Connections: {component: ConnectionsScreen, roles: STAFF}},
+};

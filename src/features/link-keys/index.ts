@@ -1,3 +1,11 @@
+import {STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {LinkKeysScreen} from './ui/LinkKeysScreen';
 
-export const linkKeys: Feature = {};
+declare module '@/shared/navigation/screens' {
+  interface ScreenParams {
+    LinkKeys: undefined;
+  }
+}
+
+export const linkKeys: Feature = {screens: {LinkKeys: {component: LinkKeysScreen, roles: STAFF}}};

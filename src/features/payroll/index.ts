@@ -1,4 +1,7 @@
+import {DRIVERS, STAFF} from '@vanside/contract';
 import type {Feature} from '@/shared/navigation';
+import {PayDaysScreen} from './ui/PayDaysScreen';
+import {PayrollScreen} from './ui/PayrollScreen';
 
 declare module '@/shared/navigation/screens' {
   interface ScreenParams {
@@ -7,4 +10,9 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const payroll: Feature = {};
+export const payroll: Feature = {
+  screens: {
+    Payroll: {component: PayrollScreen, roles: STAFF},
+    PayDays: {component: PayDaysScreen, roles: DRIVERS},
+  },
+};

@@ -10,6 +10,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {Card} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
+import {PayrollSiteRow} from '@/entities/payroll';
 import {phoneInWords, useCall} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 import {useOutboxItems} from '@/shared/outbox';
@@ -31,7 +32,7 @@ export function WorkShortcuts({me: {role, fleet}}: {me: Me}) {
   const {open} = useNavigate();
   const call = useCall();
   const unsent = useOutboxItems().length;
-  const {dispatchPhone} = fleet;
+  const {dispatchPhone, payrollUrl} = fleet;
 
   return (
     <Card divided>
@@ -60,12 +61,21 @@ export function WorkShortcuts({me: {role, fleet}}: {me: Me}) {
           onPress={() => open('PayDays')}
         />
       )}
+      {role === 'Driver' && !!payrollUrl && <PayrollSiteRow url={payrollUrl} />}
       {role === 'HR' && (
         <Shortcut
           icon={ClipboardCheck}
           title="Reviews"
           subtitle="Inspections, bags, safety, scores"
           onPress={() => open('Reviews')}
+        />
+      )}
+      {isStaff(role) && (
+        <Shortcut
+          icon={Wallet}
+          title="Payroll"
+          subtitle="Preview and share a pay period"
+          onPress={() => open('Payroll')}
         />
       )}
       {isStaff(role) && (

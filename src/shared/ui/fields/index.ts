@@ -1,3 +1,4 @@
+export {CheckboxGroupField} from './CheckboxGroupField';
 export {ChoiceField} from './ChoiceField';
 export {DateField} from './DateField';
 export {NumberField} from './NumberField';

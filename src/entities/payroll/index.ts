@@ -1,0 +1,1 @@
+export {PayrollSiteRow} from './ui/PayrollSiteRow';

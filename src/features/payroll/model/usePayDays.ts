@@ -1,0 +1,10 @@
+import {routes} from '@vanside/contract';
+import {useRead} from '@/shared/api';
+import {usePayPeriod} from './usePayPeriod';
+
+const PRESET_LABELS = ['This month', 'Last week', 'Last 2 weeks', 'Last month'] as const;
+
+export function usePayDays() {
+  const payPeriod = usePayPeriod(PRESET_LABELS);
+  return {payPeriod, query: useRead(routes.getMyPayDays, {query: payPeriod.period})};
+}
