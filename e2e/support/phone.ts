@@ -97,6 +97,7 @@ export function createPhoneOpener(
       viewport: {width, height},
       colorScheme: dark ? 'dark' : 'light',
       reducedMotion: 'reduce',
+      timezoneId: 'America/Los_Angeles',
       permissions: ['clipboard-read', 'clipboard-write'],
       storageState: {cookies: [], origins: [{origin: stack.previewUrl, localStorage}]},
     });

@@ -17,6 +17,8 @@ export async function startStack(): Promise<Stack & {stop(): Promise<void>}> {
   const server = spawnDevServer(await findFreePort(), {
     DATABASE_URL: database.url,
     MEDIA_DIR: join(tempDirectory, 'media'),
+    // 19 to 21 hours ahead of the test phones, so that any use of the server's time zone shows.
+    TZ: 'Pacific/Auckland',
   });
   const preview = startBuiltPreview({
     outDir: join(tempDirectory, 'preview'),
