@@ -4,7 +4,7 @@ import type {NewAnnouncement, ThreadKind, ThreadSide} from '@vanside/contract';
 import sharp from 'sharp';
 import {attachMedia, storePhoto} from '../../server/src/features/media';
 import {sendAnnouncement} from '../../server/src/features/messages/announcements';
-import {markRead} from '../../server/src/features/messages/reading';
+import {markThreadRead} from '../../server/src/features/messages/reading';
 import {oneMoreMessage} from '../../server/src/features/messages/sides';
 import type {Caller} from '../../server/src/platform/caller';
 import {sql} from '../../server/src/platform/db';
@@ -15,11 +15,11 @@ type DemoMessage = [time: string, side: ThreadSide, body: string, photoKey?: str
 
 const MIRROR_IMAGE_URL = new URL('../preview/stand-ins/camera-scene.svg', import.meta.url);
 
-function createSeeder(fleet: DemoFleet, {db}: Services) {
+function createSeeder(fleet: DemoFleet, {db, clock}: Services) {
   async function markAllRead(reader: Caller, driver: Caller, kind: ThreadKind) {
     const {id, lastSeq} = await db.one<{id: string; lastSeq: number}>(sql`
       select id, last_seq from threads where driver_id = ${driver.personId} and kind = ${kind}`);
-    await markRead(db, reader, id, lastSeq);
+    await markThreadRead(db, reader, {threadId: id, seq: lastSeq}, clock());
   }
 
   /** Each sender first marks the thread read, so only the last sender's messages stay unread. */

@@ -8,7 +8,7 @@ import {
   sendAnnouncement,
 } from './announcements';
 import {countInbox, getThread, listMessages, listThreads} from './queries';
-import {markRead, waiveReply} from './reading';
+import {markThreadRead, waiveReply} from './reading';
 
 export const handlers = [
   handle(routes.listThreads, ({caller, query, now}, {db}) => listThreads(db, caller, query, now)),
@@ -19,8 +19,8 @@ export const handlers = [
     listMessages(db, caller, params.id, query),
   ),
 
-  handle(routes.markThreadRead, ({caller, params, body}, {db}) =>
-    markRead(db, caller, params.id, body.seq),
+  handle(routes.markThreadRead, ({caller, params, body, now}, {db}) =>
+    markThreadRead(db, caller, {threadId: params.id, seq: body.seq}, now),
   ),
 
   handle(routes.waiveReply, ({caller, params, body}, {db}) =>
