@@ -3,6 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {Feature} from '@/shared/navigation';
 import {messageSender} from './model/messageSender';
+import {prefetchDriverThreads} from './model/prefetch';
 import type {ThreadTarget} from './model/threadQuery';
 import {ThreadSync} from './model/ThreadSync';
 import {useUnreadMessageCount, useUnreadThreadCount} from './model/useThreads';
@@ -35,4 +36,5 @@ export const messages: Feature = {
   },
   couriers: {message: messageSender},
   WhileSignedIn: ThreadSync,
+  syncInBackground: prefetchDriverThreads,
 };

@@ -7,7 +7,7 @@ const DELETED_ACCOUNT_NAME = /^Former (driver|staff)$/;
 export const formatSenderName = (name: string) =>
   DELETED_ACCOUNT_NAME.test(name) ? name : name.replace(/\s.*/, '');
 
-const formatExcerpt = (body: string) => body.replace(/\s+/g, ' ') || 'Photo';
+export const formatExcerpt = (body: string) => body.trim().replace(/\s+/g, ' ') || 'Photo';
 
 export function formatQueuedPreview({parkedReason, payload}: OutboxItem<'message'>): string {
   return `${parkedReason ? 'Not sent' : 'Sending'}: ${formatExcerpt(payload.body)}`;

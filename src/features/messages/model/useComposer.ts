@@ -5,13 +5,7 @@ import {useToast} from '@/components/ui/toast';
 import type {ThreadAddress} from '@/entities/message';
 import {useDraft, useMe, useSession} from '@/shared/auth';
 import {useDevice, type LocalFile} from '@/shared/device';
-import type {KeptFile} from '@/shared/lib';
-import {getAddressKey} from './threadQuery';
-
-interface Draft {
-  body: string;
-  photo?: KeptFile;
-}
+import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
 
 interface ComposerOptions {
   address: ThreadAddress & {driverName?: string};
@@ -20,7 +14,7 @@ interface ComposerOptions {
   onQueued(): void;
 }
 
-const EMPTY_DRAFT: Draft = {body: ''};
+const EMPTY_DRAFT: MessageDraft = {body: ''};
 const QUICK_REPLIES = ['On my way', 'Running late', 'Need a rescue', 'Got it', 'Route finished'];
 
 function getValidationError(body: string): string | undefined {
@@ -40,10 +34,7 @@ export function useComposer({address, prefill, onQueued}: ComposerOptions) {
   const isDriver = useMe().role === 'Driver';
   const device = useDevice();
   const showToast = useToast();
-  const {draft, setDraft, clearDraft, isLoaded} = useDraft(
-    `thread/${getAddressKey(address)}`,
-    EMPTY_DRAFT,
-  );
+  const {draft, setDraft, clearDraft, isLoaded} = useDraft(getDraftName(address), EMPTY_DRAFT);
 
   const appendText = useEffectEvent((text: string) => {
     if (draft.body.includes(text.trim())) return;
@@ -54,7 +45,7 @@ export function useComposer({address, prefill, onQueued}: ComposerOptions) {
   }, [isLoaded, prefill]);
 
   /** Resolves false when the outbox could not store the message. */
-  async function queueMessage({body, photo}: Draft): Promise<boolean> {
+  async function queueMessage({body, photo}: MessageDraft): Promise<boolean> {
     const {driverId, kind} = address;
     const driverName = isDriver ? undefined : address.driverName;
     const payload = {driverId, kind, driverName, body: body.trim()};
@@ -95,7 +86,7 @@ export function useComposer({address, prefill, onQueued}: ComposerOptions) {
     setDraft(({body}) => ({body}));
   }
 
-  const isEmpty = !draft.body.trim() && !draft.photo;
+  const isEmpty = isDraftEmpty(draft);
   const validationError = getValidationError(draft.body);
 
   return {

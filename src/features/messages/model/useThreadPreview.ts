@@ -1,8 +1,11 @@
+import {useQuery} from '@tanstack/react-query';
 import type {Thread} from '@vanside/contract';
 import type {ThreadAddress} from '@/entities/message';
-import {useMe} from '@/shared/auth';
+import {readDraft, useMe, useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
-import {formatQueuedPreview, formatThreadPreview} from './format';
+import {useIsShown} from '@/shared/navigation';
+import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
+import {formatExcerpt, formatQueuedPreview, formatThreadPreview} from './format';
 import {useQueuedMessages} from './useThreads';
 
 interface ThreadPreview {
@@ -11,18 +14,35 @@ interface ThreadPreview {
   hasPhoto?: boolean;
 }
 
-/** Previews the thread's last outbox item or, with none, its last stored message. */
+/** Reads the thread's stored draft each time the screen gains focus. */
+function useStoredDraft(address: ThreadAddress) {
+  const {storage} = useSession();
+  const draftName = getDraftName(address);
+  const {data: draft} = useQuery({
+    queryKey: ['draft', draftName],
+    queryFn: async () => (await readDraft<MessageDraft>(storage, draftName)) ?? null,
+    subscribed: useIsShown(),
+  });
+  return draft && !isDraftEmpty(draft) ? draft : undefined;
+}
+
+/** In order of priority: a search match, an outbox item, an unread message, a draft, the last message. */
 export function useThreadPreview(address: ThreadAddress, thread?: Thread): ThreadPreview {
   const userId = useMe().id;
   const clock = useFleetClock();
   const outboxItem = useQueuedMessages(address).at(-1);
+  const draft = useStoredDraft(address);
+  const isSearchMatch = !!thread?.preview && thread.preview.seq < thread.lastSeq;
 
-  if (outboxItem) {
+  if (outboxItem && !isSearchMatch) {
     return {
       text: formatQueuedPreview(outboxItem),
       time: clock.timeOrDayOf(outboxItem.queuedAt),
       hasPhoto: outboxItem.photos.length > 0,
     };
+  }
+  if (draft && !isSearchMatch && !thread?.unreadCount) {
+    return {text: `Draft: ${formatExcerpt(draft.body)}`, hasPhoto: !!draft.photo};
   }
   if (!thread?.preview) return {};
   return {
