@@ -8,7 +8,8 @@ export function ReviewsScreen({panel}: ScreenParams['Reviews']) {
   const {panels, summary, chosen, choose} = useReviews(panel);
   return (
     <Screen title="Reviews" subtitle={summary} scroll={false}>
-      <View className="px-5 pt-4">
+      {/* Overlaps the top padding of the panel, so that scrolled rows are clipped below the chips. */}
+      <View className="z-10 -mb-2.5 bg-page px-5 pb-2.5 pt-4">
         <ChipGroup label="Review" options={panels} value={chosen?.value} onChange={choose} />
       </View>
       <View className="flex-1">{chosen && <chosen.component />}</View>

@@ -12,7 +12,7 @@ declare module '@/shared/navigation/screens' {
   interface ScreenParams {
     Inspection: undefined;
     InspectionReport: {id: string};
-    InspectionHistory: {driverId?: string; vanId?: string};
+    InspectionHistory: {driverId?: string; vanId?: string; date?: string};
   }
 }
 

@@ -9,7 +9,7 @@ interface OutboxOptions extends ShelfOptions {
   connectivity: Connectivity;
   couriers: Couriers;
   tools(): DeliveryTools;
-  retryDelayMs?(failures: number): number;
+  retryDelayMs?(failureCount: number): number;
 }
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
@@ -18,85 +18,81 @@ export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 export async function openOutbox(options: OutboxOptions) {
   const {connectivity, couriers, files, tools, retryDelayMs = backoffMs} = options;
   const shelf = await openShelf(options);
-  const busyLanes = new Map<string, Promise<void>>();
-  const restingLanes = new Map<string, Timer>();
-  const failuresByLane = new Map<string, number>();
+  const activeAttempts = new Map<string, Promise<void>>();
+  const retryTimers = new Map<string, Timer>();
+  const failureCounts = new Map<string, number>();
   let isClosed = false;
 
-  function courierOf<Kind extends OutboxKind>({kind}: OutboxItem<Kind>): Courier<Kind> {
-    const courier = couriers[kind];
-    if (!courier) throw new Error(`No feature delivers "${kind}".`);
-    return courier;
+  function getSender<Kind extends OutboxKind>({kind}: OutboxItem<Kind>): Courier<Kind> {
+    const sender = couriers[kind];
+    if (!sender) throw new Error(`options.couriers has no entry for kind "${kind}".`);
+    return sender;
   }
 
-  function laneOf(item: OutboxItem): string {
-    return `${item.kind}/${courierOf(item).laneOf?.(item.payload) ?? item.clientId}`;
+  function getQueueKey(item: OutboxItem): string {
+    return `${item.kind}/${getSender(item).laneOf?.(item.payload) ?? item.clientId}`;
   }
 
-  /** Starts the oldest item of each free lane. A parked item holds up nothing. */
-  function advance() {
+  /** Sends the oldest item of each idle queue. Parked items are skipped. */
+  function sendPendingItems() {
     if (isClosed || !connectivity.isOnline()) return;
     for (const item of shelf.items()) {
-      const lane = laneOf(item);
-      if (item.parkedReason || busyLanes.has(lane) || restingLanes.has(lane)) continue;
+      const queueKey = getQueueKey(item);
+      if (item.parkedReason || activeAttempts.has(queueKey) || retryTimers.has(queueKey)) continue;
       const attempt = deliverOrPark(item)
-        .then(() => void failuresByLane.delete(lane))
-        .catch(() => rest(lane))
+        .then(() => void failureCounts.delete(queueKey))
+        .catch(() => scheduleRetry(queueKey))
         .finally(() => {
-          busyLanes.delete(lane);
-          advance();
+          activeAttempts.delete(queueKey);
+          sendPendingItems();
         });
-      busyLanes.set(lane, attempt);
+      activeAttempts.set(queueKey, attempt);
     }
   }
 
-  /** Fails when the item is worth another try. */
+  /** Rejects on a temporary error, and parks the item on any other. */
   async function deliverOrPark(item: OutboxItem) {
     const {clientId} = item;
-    const isWanted = () => !isClosed && shelf.find(clientId) !== undefined;
+    const isStillQueued = () => !isClosed && shelf.find(clientId) !== undefined;
     try {
       const uploadedKeys = await uploadPhotos(item, {api: tools().api, files, shelf});
-      if (!isWanted()) return;
-      const replacements = await courierOf(item).deliver(shelf.find(clientId) ?? item, {
+      if (!isStillQueued()) return;
+      const replacements = await getSender(item).deliver(shelf.find(clientId) ?? item, {
         ...tools(),
         uploadedKeys,
       });
-      if (isWanted()) await shelf.remove(clientId, replacements ?? []);
+      if (isStillQueued()) await shelf.remove(clientId, replacements ?? []);
     } catch (error) {
-      if (!isWanted()) return;
+      if (!isStillQueued()) return;
       shelf.show(clientId, {progress: undefined});
       if (isTemporary(error)) throw error;
       await shelf.change(clientId, {parkedReason: messageOf(error)});
     }
   }
 
-  function rest(lane: string) {
-    const failures = (failuresByLane.get(lane) ?? 0) + 1;
-    failuresByLane.set(lane, failures);
+  function scheduleRetry(queueKey: string) {
+    const failureCount = (failureCounts.get(queueKey) ?? 0) + 1;
+    failureCounts.set(queueKey, failureCount);
     const timer = setTimeout(() => {
-      restingLanes.delete(lane);
-      advance();
-    }, retryDelayMs(failures));
-    restingLanes.set(lane, timer);
+      retryTimers.delete(queueKey);
+      sendPendingItems();
+    }, retryDelayMs(failureCount));
+    retryTimers.set(queueKey, timer);
   }
 
-  function endRests() {
-    restingLanes.forEach(timer => clearTimeout(timer));
-    restingLanes.clear();
+  function cancelRetryTimers() {
+    retryTimers.forEach(timer => clearTimeout(timer));
+    retryTimers.clear();
   }
-
-  const remove = (clientId: string) => shelf.remove(clientId).then(advance);
 
   return {
     view: shelf.view,
-    describe: (item: OutboxItem) => courierOf(item).describe(item),
+    describe: (item: OutboxItem) => getSender(item).describe(item),
 
-    /** Resolves once the work and its photos are safe on the phone. */
-    add: (work: NewItem) => shelf.add(work).then(advance),
+    /** Resolves once `item` and its photos are persisted. */
+    add: (item: NewItem) => shelf.add(item).then(sendPendingItems),
 
-    /** The server is known to have this item, though its own reply has not come. */
-    settle: remove,
-    discard: remove,
+    discard: (clientId: string) => shelf.remove(clientId).then(sendPendingItems),
 
     async retry(clientId: string) {
       const item = shelf.find(clientId);
@@ -104,19 +100,19 @@ export async function openOutbox(options: OutboxOptions) {
       // The server clears uploads that nothing uses, so the refusal may have been for an old key.
       const photos = item.photos.map(({key, ...photo}) => photo);
       await shelf.change(clientId, {photos, parkedReason: undefined});
-      advance();
+      sendPendingItems();
     },
 
-    /** Tries everything now, and resolves when each lane has emptied or met a failure. */
+    /** Skips the retry delays, and resolves when each queue is empty or has failed. */
     async flush() {
-      endRests();
-      advance();
-      while (busyLanes.size > 0) await Promise.all(busyLanes.values());
+      cancelRetryTimers();
+      sendPendingItems();
+      while (activeAttempts.size > 0) await Promise.all(activeAttempts.values());
     },
 
     close() {
       isClosed = true;
-      endRests();
+      cancelRetryTimers();
       return shelf.close();
     },
   };

@@ -1,64 +1,56 @@
-import {useRef, useState, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useRef, useState} from 'react';
 import type {CameraHandle, LocalFile} from '@/shared/device';
+import {useIsForeground} from '@/shared/lib/useIsForeground';
 
-function onAppStateChange(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** Takes a shot and holds it for a second look, before it is used or retaken. */
+/** Captures a photo and keeps it for review until it is accepted or retaken. */
 export function useCamera(onPhoto: (photo: LocalFile) => unknown) {
   const handle = useRef<CameraHandle>(null);
-  const [lens, setLens] = useState<{hasTorch: boolean}>();
-  const [isBroken, setIsBroken] = useState(false);
+  const [capabilities, setCapabilities] = useState<{hasTorch: boolean}>();
+  const [hasFailed, setHasFailed] = useState(false);
   const [torch, setTorch] = useState(false);
-  const [isShooting, setIsShooting] = useState(false);
-  const [shot, setShot] = useState<LocalFile>();
-  const [problem, setProblem] = useState<string>();
-  const isInFront = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState !== 'background',
-  );
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [photo, setPhoto] = useState<LocalFile>();
+  const [error, setError] = useState<string>();
+  const isForeground = useIsForeground();
 
   return {
     surface: {
       ref: handle,
-      active: isInFront,
-      torch: torch && !shot,
-      onReady: setLens,
-      onError: () => setIsBroken(true),
+      active: isForeground,
+      torch: torch && !photo,
+      onReady: setCapabilities,
+      onError: () => setHasFailed(true),
     },
-    isBroken,
-    hasTorch: !!lens?.hasTorch,
-    canShoot: !!lens && !isShooting,
+    hasFailed,
+    hasTorch: !!capabilities?.hasTorch,
+    canCapture: !!capabilities && !isCapturing,
     torch,
-    shot,
-    problem,
+    photo,
+    error,
     toggleTorch: () => setTorch(!torch),
-    retake: () => setShot(undefined),
+    retake: () => setPhoto(undefined),
 
     restart() {
-      setLens(undefined);
-      setIsBroken(false);
+      setCapabilities(undefined);
+      setHasFailed(false);
     },
 
-    async shoot() {
-      setProblem(undefined);
-      setIsShooting(true);
+    async capturePhoto() {
+      setError(undefined);
+      setIsCapturing(true);
       try {
-        setShot(await handle.current?.capture());
+        setPhoto(await handle.current?.capture());
       } catch {
-        setProblem("That photo didn't come out. Try again.");
+        setError("That photo didn't come out. Try again.");
       }
-      setIsShooting(false);
+      setIsCapturing(false);
     },
 
-    async accept() {
+    async acceptPhoto() {
       try {
-        if (shot) await onPhoto(shot);
+        if (photo) await onPhoto(photo);
       } catch {
-        setProblem("We couldn't save that photo. Free some space on your phone and try again.");
+        setError("We couldn't save that photo. Free some space on your phone and try again.");
       }
     },
   };

@@ -24,9 +24,9 @@ function Shutter({disabled, onPress}: {disabled: boolean; onPress: () => void}) 
 
 export function Viewfinder({onPhoto}: {onPhoto: (photo: LocalFile) => unknown}) {
   const {CameraSurface} = useDevice();
-  const {surface, shot, problem, torch, ...camera} = useCamera(onPhoto);
+  const {surface, photo, error, torch, ...camera} = useCamera(onPhoto);
 
-  if (camera.isBroken) {
+  if (camera.hasFailed) {
     return (
       <ErrorState
         title="The camera didn't start"
@@ -40,21 +40,21 @@ export function Viewfinder({onPhoto}: {onPhoto: (photo: LocalFile) => unknown}) 
     <>
       <View className="flex-1 justify-end overflow-hidden">
         <CameraSurface {...surface} />
-        {shot && (
+        {photo && (
           <Photo
-            source={shot}
+            source={photo}
             label="Your photo"
             fit="contain"
             className="absolute inset-0 bg-black"
           />
         )}
-        <View className="px-5 pb-3">{!!problem && <Banner tone="danger" message={problem} />}</View>
+        <View className="px-5 pb-3">{!!error && <Banner tone="danger" message={error} />}</View>
       </View>
       <View className="min-h-32 flex-row items-center gap-3 px-5">
-        {shot ? (
+        {photo ? (
           <>
             <Button className="flex-1" variant="outline" label="Retake" onPress={camera.retake} />
-            <Button className="flex-1" label="Use photo" onPress={camera.accept} />
+            <Button className="flex-1" label="Use photo" onPress={camera.acceptPhoto} />
           </>
         ) : (
           <>
@@ -71,7 +71,7 @@ export function Viewfinder({onPhoto}: {onPhoto: (photo: LocalFile) => unknown}) 
                 />
               )}
             </View>
-            <Shutter disabled={!camera.canShoot} onPress={camera.shoot} />
+            <Shutter disabled={!camera.canCapture} onPress={camera.capturePhoto} />
             <View className="flex-1" />
           </>
         )}

@@ -1,6 +1,6 @@
 import {totalBags, type BagCounts, type BagLine} from '@vanside/contract';
 import {useToast} from '@/components/ui/toast';
-import {useDraft, useSession} from '@/shared/auth';
+import {useDraft, useIsOnline, useSession} from '@/shared/auth';
 import {countsOf} from './courier';
 import {useBagTypes} from './useBagTypes';
 
@@ -10,6 +10,7 @@ const NOT_SAVED = "We couldn't save this on your phone. Free some space and try 
 export function useNewOrder() {
   const {outbox} = useSession();
   const toast = useToast();
+  const isOnline = useIsOnline();
   const types = useBagTypes();
   const {draft, setDraft, clearDraft} = useDraft('bag-order', BLANK);
 
@@ -29,11 +30,13 @@ export function useNewOrder() {
     setCount: (key: string, count: number) =>
       setDraft(old => ({...old, counts: {...old.counts, [key]: count}})),
 
-    refill(past: readonly BagLine[]) {
-      setDraft(old => ({...old, counts: countsOf(past)}));
-      const gone = past.filter(line => !offered.some(({key}) => key === line.key));
-      if (gone.length > 0) {
-        toast(`No longer offered: ${gone.map(({name}) => name).join(', ')}`, {tone: 'danger'});
+    refill(pastLines: readonly BagLine[]) {
+      setDraft(old => ({...old, counts: countsOf(pastLines)}));
+      const retiredLines = pastLines.filter(line => !offered.some(({key}) => key === line.key));
+      if (retiredLines.length > 0) {
+        toast(`No longer offered: ${retiredLines.map(({name}) => name).join(', ')}`, {
+          tone: 'danger',
+        });
       }
     },
 
@@ -41,7 +44,7 @@ export function useNewOrder() {
       try {
         await outbox.add({kind: 'bag-order', payload: {lines, note: draft.note.trim() || null}});
         clearDraft();
-        toast('Order placed');
+        toast(isOnline ? 'Order placed' : 'Order saved. It sends when you have a signal.');
       } catch {
         toast(NOT_SAVED, {tone: 'danger'});
       }

@@ -1,4 +1,5 @@
 import type {BagOrder} from '@vanside/contract';
+import {View} from 'react-native';
 import {Text} from '@/components/ui/text';
 import {useFleetClock} from '@/shared/lib';
 
@@ -15,14 +16,12 @@ export function OrderNotes({
     <>
       {!!note && <Text variant="small">“{note}”</Text>}
       {!!fulfilledAt && (
-        <Text variant="small" tone="good">
-          By {fulfillerName} · {clock.dayAndTimeOf(fulfilledAt)}
-        </Text>
-      )}
-      {!!fulfillerNote && (
-        <Text variant="small" tone="good">
-          “{fulfillerNote}”
-        </Text>
+        <View className="mt-2 rounded-control bg-page px-3 py-2">
+          {!!fulfillerNote && <Text variant="label">{fulfillerNote}</Text>}
+          <Text variant="small">
+            By {fulfillerName} · {clock.dayAndTimeOf(fulfilledAt)}
+          </Text>
+        </View>
       )}
     </>
   );

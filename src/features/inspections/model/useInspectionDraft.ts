@@ -1,13 +1,10 @@
-import {HOUR_MS} from '@vanside/contract';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {QueuedInspection} from '@/entities/inspection';
 import {useDraft, useSession} from '@/shared/auth';
 import {useFleetClock, type KeptFile} from '@/shared/lib';
 import {checklistOf} from './courier';
+import {isDraftExpired} from './draftExpiry';
 import type {Answers} from './form';
-
-// An item that passed on another shift says nothing of the van today.
-const DRAFT_LIFE_MS = 12 * HOUR_MS;
 
 export type InspectionDraft = ReturnType<typeof useInspectionDraft>;
 
@@ -23,7 +20,7 @@ export function useInspectionDraft() {
 
   const save = (answers: Answers) => setDraft({answers, savedAt: clock.now()});
 
-  /** Takes the draft's photos with it, but for those that the outbox has taken over. */
+  /** Removes the draft and its photo files, except the files that an outbox item references. */
   function clear() {
     const queued = outbox.view.getState().items.flatMap(item => item.photos);
     const unused = (draft?.answers.items ?? [])
@@ -33,26 +30,29 @@ export function useInspectionDraft() {
     void Promise.allSettled(unused.map(files.remove));
   }
 
-  async function copiesOf(photos: KeptFile[]) {
+  async function copyPhotos(photos: KeptFile[]) {
     const opened = await Promise.all(photos.map(files.open));
     return Promise.all(opened.filter(file => file !== null).map(files.keep));
   }
 
-  /** Turns a report that the server refused back into a draft, to be put right. */
-  async function takeBack(refused: QueuedInspection) {
-    const {vanId, odometer} = refused.payload;
+  /** Moves an inspection that the server rejected from the outbox back into the draft. */
+  async function restoreFromOutbox(rejected: QueuedInspection) {
+    const {vanId, odometer} = rejected.payload;
     const items = await Promise.all(
-      checklistOf(refused).map(async entry => ({...entry, photos: await copiesOf(entry.photos)})),
+      checklistOf(rejected).map(async entry => ({
+        ...entry,
+        photos: await copyPhotos(entry.photos),
+      })),
     );
     save({vanId, odometer, items});
-    await outbox.discard(refused.clientId);
+    await outbox.discard(rejected.clientId);
   }
 
-  const isStale = !!draft && openedAt - draft.savedAt > DRAFT_LIFE_MS;
-  const clearStale = useEffectEvent(clear);
+  const isExpired = !!draft && isDraftExpired(draft.savedAt, openedAt, clock);
+  const clearExpiredDraft = useEffectEvent(clear);
   useEffect(() => {
-    if (isStale) clearStale();
-  }, [isStale]);
+    if (isExpired) clearExpiredDraft();
+  }, [isExpired]);
 
-  return {isReady: isLoaded && !isStale, answers: draft?.answers, save, clear, takeBack};
+  return {isReady: isLoaded && !isExpired, answers: draft?.answers, save, clear, restoreFromOutbox};
 }

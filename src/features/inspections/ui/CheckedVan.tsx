@@ -21,9 +21,7 @@ const MARKS = {
 
 function Mark({result}: {result?: ItemResult}) {
   if (!result) {
-    return (
-      <Circle r={8} fill={paint.white} stroke={paint.steel} strokeWidth={2} strokeDasharray="3.2" />
-    );
+    return <Circle r={7} fill={paint.mist} stroke={paint.steel} strokeWidth={2} />;
   }
   const {fill, glyph} = MARKS[result];
   return (

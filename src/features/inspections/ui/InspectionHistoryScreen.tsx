@@ -17,23 +17,27 @@ import {useVan} from '../model/useVan';
 import {milesInWords, vanInWords} from '../model/words';
 import {VanNotices} from './VanNotices';
 
-function standingOf({defects, hasOpenDefects}: Inspection) {
+function getStatus({defects, hasOpenDefects}: Inspection) {
   if (hasOpenDefects) return {label: 'Open', tone: 'danger', icon: TriangleAlert} as const;
   if (defects.length > 0) return {label: 'Resolved', tone: 'info', icon: Wrench} as const;
   return {label: 'Passed', tone: 'good', icon: ClipboardCheck} as const;
 }
 
-export function InspectionHistoryScreen({driverId, vanId}: ScreenParams['InspectionHistory']) {
-  const inspections = usePages(routes.listInspections, {query: {driverId, vanId}});
+export function InspectionHistoryScreen({
+  driverId,
+  vanId,
+  date,
+}: ScreenParams['InspectionHistory']) {
+  const inspections = usePages(routes.listInspections, {query: {driverId, vanId, date}});
   const forStaff = isStaff(useMe().role);
   const van = useVan(vanId);
   const clock = useFleetClock();
   const {open} = useNavigate();
 
   function renderRow(inspection: Inspection) {
-    const {label, tone, icon} = standingOf(inspection);
+    const {label, tone, icon} = getStatus(inspection);
     const failed = itemsInWords(inspection.defects.map(({item}) => item));
-    const facts = [
+    const details = [
       forStaff && !driverId && inspection.driverName,
       !vanId && inspection.vanId,
       milesInWords(inspection.odometer),
@@ -42,7 +46,7 @@ export function InspectionHistoryScreen({driverId, vanId}: ScreenParams['Inspect
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={clock.day(inspection.date, 'ddd, MMM D')}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={details.filter(Boolean).join(' · ')}
         trailing={<Badge label={label} tone={tone} />}
         onPress={() => open('InspectionReport', {id: inspection.id})}>
         {!!failed && (
@@ -54,10 +58,16 @@ export function InspectionHistoryScreen({driverId, vanId}: ScreenParams['Inspect
     );
   }
 
+  const subtitleParts = [
+    vanId && 'Past inspections',
+    driverId && inspections.items[0]?.driverName,
+    date && clock.day(date),
+  ];
+
   return (
     <Screen
       title={vanId ? vanInWords(vanId) : 'Past inspections'}
-      subtitle={driverId ? inspections.items[0]?.driverName : vanId && 'Past inspections'}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       scroll={false}>
       <PagedList
         query={inspections}
@@ -67,7 +77,7 @@ export function InspectionHistoryScreen({driverId, vanId}: ScreenParams['Inspect
         empty={
           <EmptyState
             icon={ClipboardCheck}
-            title="No inspections yet"
+            title={date ? 'No inspections that day' : 'No inspections yet'}
             message="Each day's report will be listed here."
           />
         }

@@ -11,7 +11,7 @@ import {Button} from '@/components/ui/button';
 import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {useFleetClock, useToday} from '@/shared/lib';
-import type {ScreenParams} from '@/shared/navigation';
+import {useNavigate, type ScreenParams} from '@/shared/navigation';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import type {ReportedDefect} from '../model/useResolveDefect';
@@ -23,8 +23,11 @@ import {ResolveSheet} from './review/ResolveSheet';
 
 function FiledReport({inspection}: {inspection: Inspection}) {
   const forStaff = isStaff(useMe().role);
-  const isTodays = inspection.date === useToday();
-  const [resolving, setResolving] = useState<ReportedDefect>();
+  const isToday = inspection.date === useToday();
+  const [selectedDefect, setSelectedDefect] = useState<ReportedDefect>();
+  const {open} = useNavigate();
+  const openDispatchThread = () =>
+    open('Thread', {driverId: inspection.driverId, kind: 'Dispatch'});
 
   function renderOutcome(item: InspectionItem) {
     const defect = inspection.defects.find(candidate => candidate.item === item);
@@ -35,31 +38,32 @@ function FiledReport({inspection}: {inspection: Inspection}) {
         size="medium"
         label="Resolve"
         aria-label={`Resolve ${ITEM_LABELS[item].toLowerCase()}`}
-        onPress={() => setResolving(defect)}
+        onPress={() => setSelectedDefect(defect)}
       />
     );
   }
 
   return (
     <>
-      {isTodays && !forStaff && (
+      {isToday && !forStaff && (
         <Banner
           tone="good"
           title="Done for today"
-          message="This report can't be changed. If you find something new, message dispatch."
+          message="This report can't be changed. Found something new?"
+          action={{label: 'Message dispatch', onPress: openDispatchThread}}
         />
       )}
       <ReportBody
         odometer={inspection.odometer}
         entries={inspection.items.map(entry => ({...entry, photos: entry.photoKeys}))}
-        renderOutcome={renderOutcome}
-      />
-      <ReportDetails inspection={inspection} forStaff={forStaff} />
-      {resolving && (
+        renderOutcome={renderOutcome}>
+        <ReportDetails inspection={inspection} forStaff={forStaff} />
+      </ReportBody>
+      {selectedDefect && (
         <ResolveSheet
           inspection={inspection}
-          defect={resolving}
-          onClose={() => setResolving(undefined)}
+          defect={selectedDefect}
+          onClose={() => setSelectedDefect(undefined)}
         />
       )}
     </>

@@ -21,7 +21,8 @@ export function InspectionScreen() {
     />
   );
 
-  if (queued) return <QueuedReport queued={queued} actions={actions} onEdit={draft.takeBack} />;
+  if (queued)
+    return <QueuedReport queued={queued} actions={actions} onEdit={draft.restoreFromOutbox} />;
   if (filedId) return <InspectionReportScreen id={filedId} actions={actions} />;
   if (draft.isReady) return <InspectionForm {...{draft, routedVanId, actions}} />;
   return (

@@ -1,10 +1,10 @@
 import {countOf} from '@vanside/contract';
-import {useConfirm} from '@/components/ui/confirm';
 import {useIsOnline, useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import type {OutboxItem} from '@/shared/outbox';
+import {useDiscardOutboxItem} from '@/shared/ui/useDiscardOutboxItem';
 
-function statusOf({parkedReason}: OutboxItem, isOnline: boolean) {
+function getStatus({parkedReason}: OutboxItem, isOnline: boolean) {
   if (parkedReason) return {label: 'Not sent', tone: 'danger'} as const;
   if (isOnline) return {label: 'Sending…', tone: 'action'} as const;
   return {label: 'Waiting', tone: 'caution'} as const;
@@ -13,24 +13,13 @@ function statusOf({parkedReason}: OutboxItem, isOnline: boolean) {
 export function useUnsentItem(item: OutboxItem) {
   const {clientId, queuedAt, photos} = item;
   const {outbox} = useSession();
-  const confirm = useConfirm();
-  const queued = useFleetClock().dayAndTimeOf(queuedAt);
-
-  async function discard() {
-    const isSure = await confirm({
-      title: 'Discard this?',
-      message: 'It will be removed from this phone, and never sent.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep it',
-      danger: true,
-    });
-    if (isSure) await outbox.discard(clientId);
-  }
+  const discard = useDiscardOutboxItem(clientId);
+  const queuedTime = useFleetClock().dayAndTimeOf(queuedAt);
 
   return {
     ...outbox.describe(item),
-    details: photos.length > 0 ? `${queued} · ${countOf(photos.length, 'photo')}` : queued,
-    status: statusOf(item, useIsOnline()),
+    details: photos.length > 0 ? `${queuedTime} · ${countOf(photos.length, 'photo')}` : queuedTime,
+    status: getStatus(item, useIsOnline()),
     retry: () => outbox.retry(clientId),
     discard,
   };

@@ -1,28 +1,28 @@
 import {bagsInWords, countOf, totalBags, type BagOrder} from '@vanside/contract';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {FieldError} from '@/components/ui/field';
-import {IconTile} from '@/components/ui/icon-tile';
 import {Pressable} from '@/components/ui/pressable';
 import {Text} from '@/components/ui/text';
 import type {Tone} from '@/components/ui/theme';
 import {useFleetClock} from '@/shared/lib';
 import {countsOf} from '../../model/courier';
+import {BagArt} from '../BagArt';
 import {OrderNotes} from '../OrderNotes';
 
 interface OrderRowProps {
   order: Pick<BagOrder, 'lines' | 'createdAt'> & Partial<BagOrder>;
   status: {label: string; tone: Tone};
-  problem?: string;
+  error?: string;
   actions: {label: string; isDanger?: boolean; onPress: () => unknown}[];
 }
 
-export function OrderRow({order, status, problem, actions}: OrderRowProps) {
+export function OrderRow({order, status, error, actions}: OrderRowProps) {
   const clock = useFleetClock();
+  const [firstLine] = order.lines;
   return (
-    <View className="flex-row gap-3">
-      <IconTile icon={ShoppingBag} />
+    <View className="flex-row items-start gap-3">
+      {firstLine && <BagArt drawing={firstLine.drawing} size={44} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong">
@@ -34,7 +34,7 @@ export function OrderRow({order, status, problem, actions}: OrderRowProps) {
           {bagsInWords(order.lines)}
         </Text>
         <OrderNotes order={order} />
-        <FieldError message={problem} />
+        <FieldError message={error} />
         {actions.length > 0 && (
           <View className="-mb-3 -mt-1.5 flex-row flex-wrap gap-x-6">
             {actions.map(({label, isDanger, onPress}) => (

@@ -4,12 +4,14 @@ import {Card} from '@/components/ui/card';
 import {SectionTitle} from '@/components/ui/section-title';
 import {SkeletonRows} from '@/components/ui/skeleton';
 import {Text} from '@/components/ui/text';
+import {useIsOnline} from '@/shared/auth';
 import {useNavigate} from '@/shared/navigation';
 import type {OutboxItem} from '@/shared/outbox';
 import type {usePastOrders} from '../../model/usePastOrders';
 import {OrderRow} from './OrderRow';
 
 const STATUSES = {
+  sending: {label: 'Sending…', tone: 'info'},
   waiting: {label: 'Waiting to send', tone: 'info'},
   parked: {label: 'Not sent', tone: 'danger'},
   cancelled: {label: 'Cancelled', tone: 'neutral'},
@@ -23,34 +25,35 @@ interface PastOrdersProps extends ReturnType<typeof usePastOrders> {
 
 export function PastOrders({orders, unsent, cancel, onOrderAgain}: PastOrdersProps) {
   const {open} = useNavigate();
+  const queuedStatus = useIsOnline() ? STATUSES.sending : STATUSES.waiting;
 
-  function unsentRow({clientId, payload, queuedAt, parkedReason}: OutboxItem<'bag-order'>) {
+  function renderQueuedOrder({clientId, payload, queuedAt, parkedReason}: OutboxItem<'bag-order'>) {
     return (
       <OrderRow
         key={clientId}
         order={{...payload, createdAt: queuedAt}}
-        status={STATUSES[parkedReason ? 'parked' : 'waiting']}
-        problem={parkedReason}
+        status={parkedReason ? STATUSES.parked : queuedStatus}
+        error={parkedReason}
         actions={parkedReason ? [{label: 'Retry or discard', onPress: () => open('Outbox')}] : []}
       />
     );
   }
 
-  function placedRow(order: BagOrder) {
+  function renderOrder(order: BagOrder) {
     const status = order.cancelledAt ? 'cancelled' : order.status;
-    const again = {label: 'Order again', onPress: () => onOrderAgain(order.lines)};
-    const withdraw = {label: 'Cancel', isDanger: true, onPress: () => cancel(order)};
+    const reorderAction = {label: 'Order again', onPress: () => onOrderAgain(order.lines)};
+    const cancelAction = {label: 'Cancel', isDanger: true, onPress: () => cancel(order)};
     return (
       <OrderRow
         key={order.clientId}
         order={order}
         status={STATUSES[status]}
-        actions={status === 'Requested' ? [again, withdraw] : [again]}
+        actions={status === 'Requested' ? [reorderAction, cancelAction] : [reorderAction]}
       />
     );
   }
 
-  const rows = [...unsent.map(unsentRow), ...orders.items.map(placedRow)];
+  const rows = [...unsent.map(renderQueuedOrder), ...orders.items.map(renderOrder)];
   return (
     <>
       <SectionTitle title="Past orders" />

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '@/components/ui/avatar';
 import {ChipGroup} from '@/components/ui/chip';
-import {ListRow} from '@/components/ui/list-row';
+import {Text} from '@/components/ui/text';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {DateField} from '@/shared/ui/fields';
 import {PagedList} from '@/shared/ui/PagedList';
@@ -13,31 +13,33 @@ import {OrderNotes} from '../OrderNotes';
 import {TotalsCard} from './TotalsCard';
 
 export function FulfilledOrders({switcher}: {switcher: ReactNode}) {
-  const {orders, totals, refresh, period, presets} = useFulfilledOrders();
-  const {range, today} = period;
+  const {orders, totals, refresh, period, customRange} = useFulfilledOrders();
+  const {range, today} = customRange;
 
   const header = (
     <>
       {switcher}
-      <ChipGroup label="Period" {...presets} />
       <TotalsCard title="Handed out" totals={totals}>
-        <View className="flex-row flex-wrap gap-3">
-          <DateField
-            {...period}
-            name="from"
-            label="From"
-            max={range.end}
-            className="grow basis-36"
-          />
-          <DateField
-            {...period}
-            name="to"
-            label="To"
-            min={range.start}
-            max={today}
-            className="grow basis-36"
-          />
-        </View>
+        <ChipGroup wrap label="Period" {...period} />
+        {period.value === 'custom' && (
+          <View className="flex-row flex-wrap gap-3">
+            <DateField
+              {...customRange}
+              name="from"
+              label="From"
+              max={range.end}
+              className="grow basis-36"
+            />
+            <DateField
+              {...customRange}
+              name="to"
+              label="To"
+              min={range.start}
+              max={today}
+              className="grow basis-36"
+            />
+          </View>
+        )}
       </TotalsCard>
     </>
   );
@@ -56,12 +58,16 @@ export function FulfilledOrders({switcher}: {switcher: ReactNode}) {
         />
       }
       renderItem={order => (
-        <ListRow
-          leading={<Avatar name={order.driverName} />}
-          title={order.driverName}
-          subtitle={bagsInWords(order.lines)}>
-          <OrderNotes order={order} />
-        </ListRow>
+        <View className="flex-row items-start gap-3">
+          <Avatar name={order.driverName} />
+          <View className="flex-1">
+            <Text variant="strong">{order.driverName}</Text>
+            <Text variant="small" tone="ink">
+              {bagsInWords(order.lines)}
+            </Text>
+            <OrderNotes order={order} />
+          </View>
+        </View>
       )}
     />
   );

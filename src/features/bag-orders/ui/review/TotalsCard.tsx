@@ -3,8 +3,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/ui/card';
 import {Text} from '@/components/ui/text';
+import {useTheme} from '@/components/ui/theme';
 import {countsOf} from '../../model/courier';
 import {BagArt} from '../BagArt';
+
+const MIN_TILE_WIDTH = 76;
 
 interface TotalsCardProps {
   title: string;
@@ -14,6 +17,7 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({title, totals, children}: TotalsCardProps) {
+  const {textScale} = useTheme();
   return (
     <Card aria-label={title}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -26,15 +30,23 @@ export function TotalsCard({title, totals, children}: TotalsCardProps) {
         )}
       </View>
       {children}
-      {totals?.lines.map(({key, name, drawing, count}) => (
-        <View key={key} accessible className="flex-row items-center gap-3">
-          <BagArt drawing={drawing} size={40} />
-          <Text variant="strong" className="flex-1">
-            {name}
-          </Text>
-          <Text variant="title">{withCommas(count)}</Text>
+      {!!totals?.lines.length && (
+        <View className="flex-row flex-wrap gap-2">
+          {totals.lines.map(({key, name, drawing, count}) => (
+            <View
+              key={key}
+              accessible
+              className="grow items-center rounded-control bg-page px-1 py-2"
+              style={{flexBasis: MIN_TILE_WIDTH * textScale}}>
+              <BagArt drawing={drawing} size={44} />
+              <Text variant="figure">{withCommas(count)}</Text>
+              <Text variant="small" className="text-center">
+                {name}
+              </Text>
+            </View>
+          ))}
         </View>
-      ))}
+      )}
     </Card>
   );
 }

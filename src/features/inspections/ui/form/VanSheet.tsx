@@ -1,28 +1,42 @@
-import {VAN_ID_CHARS} from '@vanside/contract';
+import {VAN_ID_CHARS, type Van} from '@vanside/contract';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {Button} from '@/components/ui/button';
 import {Chip, ChipRow} from '@/components/ui/chip';
 import {Input} from '@/components/ui/input';
 import {Sheet} from '@/components/ui/sheet';
 import {matchesSearch} from '@/shared/ui/matchesSearch';
-import {useVans} from '../../model/useVan';
+import {useVan, useVans} from '../../model/useVan';
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
+
+function VanChip({van: {vanId, defects}, onPress}: {van: Van; onPress: () => void}) {
+  const hasOpenDefect = defects.some(defect => !defect.resolution);
+  return (
+    <Chip
+      label={vanId}
+      icon={hasOpenDefect ? TriangleAlert : undefined}
+      aria-label={hasOpenDefect ? `${vanId}, has an open defect` : vanId}
+      onPress={onPress}
+    />
+  );
+}
 
 interface VanSheetProps {
   onChoose: (vanId: string) => void;
   onClose: () => void;
 }
 
-/** Offers the fleet's known vans as the number is typed, so that one van keeps one spelling. */
+/** Suggests known vans that match the input, so that each van keeps one `vanId`. */
 export function VanSheet({onChoose, onClose}: VanSheetProps) {
   const [text, setText] = useState('');
-  const typed = text.trim();
+  const typedVanId = text.trim();
+  const knownVan = useVan(typedVanId);
   const suggestions = (useVans().data ?? [])
-    .filter(({vanId}) => matchesSearch(typed, vanId))
-    .slice(0, MOST_SUGGESTIONS);
+    .filter(({vanId}) => matchesSearch(typedVanId, vanId))
+    .slice(0, MAX_SUGGESTIONS);
 
-  function choose(vanId: string) {
+  function selectVan(vanId: string) {
     onChoose(vanId);
     onClose();
   }
@@ -32,9 +46,16 @@ export function VanSheet({onChoose, onClose}: VanSheetProps) {
       open
       title="Which van are you taking?"
       onClose={onClose}
-      footer={<Button label="Use this van" disabled={!typed} onPress={() => choose(typed)} />}>
+      footer={
+        <Button
+          label="Use this van"
+          disabled={!typedVanId}
+          onPress={() => selectVan(knownVan?.vanId ?? typedVanId)}
+        />
+      }>
       <Input
         label="Van number"
+        placeholder="Type it, or tap one below"
         value={text}
         onChangeText={setText}
         maxLength={VAN_ID_CHARS}
@@ -42,8 +63,8 @@ export function VanSheet({onChoose, onClose}: VanSheetProps) {
         autoCorrect={false}
       />
       <ChipRow wrap>
-        {suggestions.map(({vanId}) => (
-          <Chip key={vanId} label={vanId} onPress={() => choose(vanId)} />
+        {suggestions.map(van => (
+          <VanChip key={van.vanId} van={van} onPress={() => selectVan(van.vanId)} />
         ))}
       </ChipRow>
     </Sheet>

@@ -43,12 +43,14 @@ function ResultRow({item, result}: Entry) {
 interface ReportBodyProps {
   odometer: number;
   entries: readonly Entry[];
-  /** What has become of a failed item. */
+  /** Renders the resolution state of a failed item. */
   renderOutcome?: (item: InspectionItem) => ReactNode;
+  /** Rendered between the failed items and the passed items. */
+  children?: ReactNode;
 }
 
 /** What the driver reported, read-only, with the failed items first. */
-export function ReportBody({odometer, entries, renderOutcome}: ReportBodyProps) {
+export function ReportBody({odometer, entries, renderOutcome, children}: ReportBodyProps) {
   const failed = entries.filter(hasFailed);
   const passed = entries.filter(entry => !hasFailed(entry));
 
@@ -71,12 +73,12 @@ export function ReportBody({odometer, entries, renderOutcome}: ReportBodyProps) 
           <ResultRow {...entry} />
           <Text>{entry.note}</Text>
           <View className="flex-row flex-wrap gap-2.5">
-            {entry.photos.map((photo, place) => (
+            {entry.photos.map((photo, index) => (
               <PhotoButton
-                key={place}
+                key={index}
                 source={photo}
                 among={entry.photos}
-                label={`${ITEM_LABELS[entry.item]} photo ${place + 1}`}
+                label={`${ITEM_LABELS[entry.item]} photo ${index + 1}`}
                 className="h-24 w-24 rounded-control"
               />
             ))}
@@ -84,6 +86,7 @@ export function ReportBody({odometer, entries, renderOutcome}: ReportBodyProps) 
           {renderOutcome?.(entry.item)}
         </Card>
       ))}
+      {children}
       {passed.length > 0 && (
         <Card divided>
           {passed.map(entry => (

@@ -1,55 +1,36 @@
-import {ITEM_LABELS, countOf, hasFailed, itemsInWords, type Inspection} from '@vanside/contract';
+import {countOf, hasFailed, itemsInWords, type Inspection} from '@vanside/contract';
 import {View} from 'react-native';
 import {Avatar} from '@/components/ui/avatar';
 import {Badge} from '@/components/ui/badge';
 import {Button} from '@/components/ui/button';
 import {ListRow} from '@/components/ui/list-row';
 import {Text} from '@/components/ui/text';
-import {PhotoButton} from '@/entities/photo';
 import {useFleetClock} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 import type {DefectToResolve} from '../../model/useResolveDefect';
-import {RESOLUTION_LABELS, milesInWords, vanInWords} from '../../model/words';
+import {milesInWords, vanInWords} from '../../model/words';
+import {DefectSummary} from './DefectSummary';
 
-function Fault({inspection, entry}: {inspection: Inspection; entry: Inspection['items'][number]}) {
-  const {item, note, photoKeys} = entry;
-  const {defects} = inspection;
-  const {resolution, resolverName, repeats} = defects.find(defect => defect.item === item) ?? {};
-  const [cover] = photoKeys;
-
+function InspectionMetadata({inspection}: {inspection: Inspection}) {
+  const {odometer, location, arrivedLate, createdAt} = inspection;
+  const clock = useFleetClock();
   return (
-    <View className="flex-row items-center gap-3">
-      {!!cover && (
-        <PhotoButton
-          source={cover}
-          among={photoKeys}
-          label={`${ITEM_LABELS[item]} photos`}
-          className="h-[84px] w-[84px] rounded-control"
-        />
+    <View>
+      <Text variant="small">
+        {milesInWords(odometer)} · {location ? 'location recorded' : 'no location'}
+      </Text>
+      {arrivedLate && (
+        <Text variant="small" tone="caution">
+          Arrived late · {clock.timeOrDayOf(createdAt)}
+        </Text>
       )}
-      <View className="flex-1">
-        {defects.length > 1 && <Text variant="label">{ITEM_LABELS[item]}</Text>}
-        <Text numberOfLines={3}>{note}</Text>
-        {photoKeys.length > 1 && <Text variant="small">{countOf(photoKeys.length, 'photo')}</Text>}
-        {resolution ? (
-          <Text variant="small" tone="good">
-            {RESOLUTION_LABELS[resolution]} · {resolverName}
-          </Text>
-        ) : (
-          !!repeats && (
-            <Text variant="small" tone="danger">
-              Reported {repeats + 1} times
-            </Text>
-          )
-        )}
-      </View>
     </View>
   );
 }
 
 interface FailedInspectionCardProps {
   inspection: Inspection;
-  onResolve: (chosen: DefectToResolve) => void;
+  onResolve: (selection: DefectToResolve) => void;
 }
 
 export function FailedInspectionCard({inspection, onResolve}: FailedInspectionCardProps) {
@@ -57,19 +38,22 @@ export function FailedInspectionCard({inspection, onResolve}: FailedInspectionCa
   const clock = useFleetClock();
   const {open} = useNavigate();
 
-  const faults = inspection.items.filter(hasFailed);
-  const failed = itemsInWords(faults.map(({item}) => item));
-  const [defect, another] = inspection.defects.filter(({resolution}) => !resolution);
-  const facts = [
-    milesInWords(inspection.odometer),
-    inspection.location ? 'location recorded' : 'no location',
-    inspection.arrivedLate && 'arrived late',
-  ];
+  const failedEntries = inspection.items.filter(hasFailed);
+  const hasSingleFailure = failedEntries.length === 1;
+  const failedItemsLabel = itemsInWords(failedEntries.map(({item}) => item));
+  const metadata = <InspectionMetadata inspection={inspection} />;
 
   const openReport = () => open('InspectionReport', {id});
-  const resolve = () => (defect && !another ? onResolve({inspection, defect}) : openReport());
-  function message() {
-    const draft = `About the ${failed.toLowerCase()} on ${vanId ?? 'your van'}: `;
+
+  /** With several open defects, the report screen offers a Resolve button for each. */
+  function startResolution() {
+    const [defect, ...otherDefects] = inspection.defects.filter(({resolution}) => !resolution);
+    if (defect && otherDefects.length === 0) onResolve({inspection, defect});
+    else openReport();
+  }
+
+  function openThread() {
+    const draft = `About the ${failedItemsLabel.toLowerCase()} on ${vanId ?? 'your van'}: `;
     open('Thread', {driverId, kind: 'Dispatch', draft});
   }
 
@@ -82,15 +66,17 @@ export function FailedInspectionCard({inspection, onResolve}: FailedInspectionCa
         trailing={
           <Badge
             tone={hasOpenDefects ? 'danger' : 'neutral'}
-            label={faults.length > 1 ? countOf(faults.length, 'fail') : failed}
+            label={hasSingleFailure ? failedItemsLabel : countOf(failedEntries.length, 'fail')}
           />
         }
         onPress={openReport}
       />
-      {faults.map(entry => (
-        <Fault key={entry.item} inspection={inspection} entry={entry} />
+      {failedEntries.map(entry => (
+        <DefectSummary key={entry.item} defects={inspection.defects} entry={entry}>
+          {hasSingleFailure && metadata}
+        </DefectSummary>
       ))}
-      <Text variant="small">{facts.filter(Boolean).join(' · ')}</Text>
+      {!hasSingleFailure && metadata}
       {hasOpenDefects && (
         <View className="flex-row gap-3">
           <Button
@@ -98,9 +84,16 @@ export function FailedInspectionCard({inspection, onResolve}: FailedInspectionCa
             size="medium"
             variant="outline"
             label="Message"
-            onPress={message}
+            aria-label={`Message ${driverName}`}
+            onPress={openThread}
           />
-          <Button className="flex-1" size="medium" label="Resolve" onPress={resolve} />
+          <Button
+            className="flex-1"
+            size="medium"
+            label="Resolve"
+            aria-label={`Resolve ${failedItemsLabel.toLowerCase()} on ${vanId ?? 'this van'}`}
+            onPress={startResolution}
+          />
         </View>
       )}
     </>

@@ -26,56 +26,63 @@ function VanPicker(sheet: {onPick: (vanId: string) => void; onClose: () => void}
 interface FilterChipsProps {
   filters: InspectionFilters;
   onChange: (change: InspectionFilters) => void;
-  /** Further chips for the row. */
+  /** Chips appended to the row. */
   children: ReactNode;
 }
 
-/** Each chip opens its picker, and once set, a tap clears it. */
+/** An unset filter's chip opens its picker. A set filter's chip clears it. */
 export function FilterChips({
   filters: {date, driver, vanId},
   onChange,
   children,
 }: FilterChipsProps) {
   const clock = useFleetClock();
-  const [picking, setPicking] = useState<keyof InspectionFilters>();
-  const close = () => setPicking(undefined);
+  const [activePicker, setActivePicker] = useState<keyof InspectionFilters>();
+  const closePicker = () => setActivePicker(undefined);
 
-  function chip(name: keyof InspectionFilters, label: string, icon: LucideIcon, chosen?: string) {
-    return chosen ? (
+  function renderChip(
+    name: keyof InspectionFilters,
+    label: string,
+    icon: LucideIcon,
+    value?: string,
+  ) {
+    return value ? (
       <Chip
         selected
         icon={X}
-        label={chosen}
-        aria-label={`Clear ${chosen}`}
+        label={value}
+        aria-label={`Clear ${value}`}
         onPress={() => onChange({[name]: undefined})}
       />
     ) : (
-      <Chip icon={icon} label={label} onPress={() => setPicking(name)} />
+      <Chip outlined icon={icon} label={label} onPress={() => setActivePicker(name)} />
     );
   }
 
   return (
     <>
       <ChipRow>
-        {chip('date', 'Day', Calendar, date && clock.day(date))}
-        {chip('driver', 'Driver', User, driver?.name)}
-        {chip('vanId', 'Van', Truck, vanId)}
+        {renderChip('date', 'Day', Calendar, date && clock.day(date))}
+        {renderChip('driver', 'Driver', User, driver?.name)}
+        {renderChip('vanId', 'Van', Truck, vanId)}
         {children}
       </ChipRow>
       <DateSheet
-        open={picking === 'date'}
+        open={activePicker === 'date'}
         title="Choose a day"
         today={clock.today}
         max={clock.today}
         onPick={day => onChange({date: day})}
-        onClose={close}
+        onClose={closePicker}
       />
       <DriverSheet
-        open={picking === 'driver'}
+        open={activePicker === 'driver'}
         onPick={person => onChange({driver: person})}
-        onClose={close}
+        onClose={closePicker}
       />
-      {picking === 'vanId' && <VanPicker onPick={van => onChange({vanId: van})} onClose={close} />}
+      {activePicker === 'vanId' && (
+        <VanPicker onPick={van => onChange({vanId: van})} onClose={closePicker} />
+      )}
     </>
   );
 }

@@ -16,13 +16,14 @@ const sectionOf = ({hasOpenDefects}: Inspection) => (hasOpenDefects ? '' : 'Reso
 
 export function InspectionsPanel() {
   const {inspections, filters, filter, isFiltered, clearFilters} = useFailedInspections();
-  const [resolving, setResolving] = useState<DefectToResolve>();
+  const [selection, setSelection] = useState<DefectToResolve>();
   const {open} = useNavigate();
 
   const empty = isFiltered ? (
     <EmptyState
       icon={Search}
       title="No failed inspections match"
+      message="History also lists the ones that passed."
       action={{label: 'Clear filters', onPress: clearFilters}}
     />
   ) : (
@@ -43,19 +44,24 @@ export function InspectionsPanel() {
         header={
           <FilterChips filters={filters} onChange={filter}>
             <Chip
+              outlined
               label="History"
               onPress={() =>
-                open('InspectionHistory', {driverId: filters.driver?.id, vanId: filters.vanId})
+                open('InspectionHistory', {
+                  driverId: filters.driver?.id,
+                  vanId: filters.vanId,
+                  date: filters.date,
+                })
               }
             />
           </FilterChips>
         }
         empty={empty}
         renderItem={inspection => (
-          <FailedInspectionCard inspection={inspection} onResolve={setResolving} />
+          <FailedInspectionCard inspection={inspection} onResolve={setSelection} />
         )}
       />
-      {resolving && <ResolveSheet {...resolving} onClose={() => setResolving(undefined)} />}
+      {selection && <ResolveSheet {...selection} onClose={() => setSelection(undefined)} />}
     </>
   );
 }
