@@ -1,0 +1,71 @@
+import {addMirrorPhoto, fillChecklist, fillFailedInspection} from '../support/inspection-actions';
+import type {Phone} from '../support/phone';
+import type {Scene} from './scene';
+
+async function tapButtons(phone: Phone, ...buttonNames: (string | RegExp)[]) {
+  for (const name of buttonNames) await phone.button(name).first().click();
+}
+
+const createFormScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+  name,
+  role: 'Driver',
+  navigate: phone => tapButtons(phone, 'Start inspection', ...buttonNames),
+});
+
+/** Runs offline, so that a submitted inspection never changes the shared demo data. */
+const createFailedItemScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+  name,
+  role: 'Driver',
+  async navigate(phone) {
+    await fillFailedInspection(phone);
+    await phone.setAirplane(true);
+    await addMirrorPhoto(phone);
+    await tapButtons(phone, ...buttonNames);
+  },
+});
+
+const createReviewsScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+  name,
+  role: 'Dispatcher',
+  async navigate(phone) {
+    await phone.openTab('Reviews');
+    await tapButtons(phone, ...buttonNames);
+  },
+});
+
+export const scenes: Scene[] = [
+  {...createFormScene('form'), loginName: 'Theo Brandt'},
+  createFormScene('form-errors', 'Submit inspection'),
+  createFormScene('van-sheet', 'Change van'),
+  {...createFormScene('history', 'Past inspections'), hasDataStates: true},
+  createFormScene('driver-report', 'Past inspections', /Resolved/),
+  {
+    name: 'odometer-confirmation',
+    role: 'Driver',
+    async navigate(phone) {
+      await phone.button('Start inspection').click();
+      await phone.field('Odometer').fill('84312');
+      await fillChecklist(phone);
+      await phone.button('Submit inspection').click();
+    },
+  },
+  {
+    name: 'camera-denied',
+    role: 'Driver',
+    permissions: {camera: 'denied'},
+    async navigate(phone) {
+      await fillFailedInspection(phone);
+      await phone.button('Submit inspection').click();
+    },
+  },
+  createFailedItemScene('failed-item'),
+  createFailedItemScene('camera', 'Add photo of mirrors'),
+  createFailedItemScene('photo-viewer', 'View Mirrors photo 1'),
+  createFailedItemScene('queued-report', 'Submit inspection', /^Vehicle inspection/),
+  createFailedItemScene('outbox', 'Submit inspection', /waiting to send/),
+  {...createReviewsScene('reviews'), hasDataStates: true},
+  createReviewsScene('van-filter', 'Van'),
+  createReviewsScene('resolve-sheet', 'Resolve mirrors on V-240'),
+  createReviewsScene('staff-report', /Van V-240/),
+  createReviewsScene('van-history', /Van V-240/, /Van history/),
+];
