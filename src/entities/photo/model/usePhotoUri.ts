@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {routes, type PhotoSize} from '@vanside/contract';
 import {useSession} from '@/shared/auth';
 import type {LocalFile} from '@/shared/device';
@@ -7,16 +7,16 @@ import type {KeptFile} from '@/shared/lib';
 /** A media key, or a photo that is still on this phone. */
 export type PhotoSource = string | KeptFile | LocalFile;
 
-function idOf(source: PhotoSource): string {
+function getSourceId(source: PhotoSource): string {
   if (typeof source === 'string') return source;
   return 'uri' in source ? source.uri : source.storedName;
 }
 
-/** Where to draw a photo from: undefined while that is found out, and null when it can't be had. */
-export function usePhotoUri(source: PhotoSource, size: PhotoSize) {
+/** Returns the local URI of `source`: undefined while it loads, and null when it is unavailable. */
+export function usePhotoUri(source: PhotoSource, size: PhotoSize, {keepPrevious = false} = {}) {
   const {api, downloads, files} = useSession();
 
-  async function locate() {
+  async function resolveUri() {
     if (typeof source !== 'string') {
       return 'uri' in source ? source.uri : ((await files.open(source))?.uri ?? null);
     }
@@ -27,10 +27,11 @@ export function usePhotoUri(source: PhotoSource, size: PhotoSize) {
   }
 
   const {data, isError, isFetching} = useQuery({
-    queryKey: ['photo', idOf(source), size],
-    queryFn: locate,
+    queryKey: ['photo', getSourceId(source), size],
+    queryFn: resolveUri,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
     staleTime: Infinity,
-    // Has a photo that failed to load tried again when the connection returns.
+    // A query with `topics` is refetched on reconnect, which retries a failed download.
     meta: {topics: []},
   });
   return data === undefined && isError && !isFetching ? null : data;

@@ -10,13 +10,22 @@ export interface PhotoProps {
   label: string;
   size?: PhotoSize;
   fit?: 'cover' | 'contain';
+  /** Keeps the previous image visible while a new `source` loads. */
+  keepPrevious?: boolean;
   /** Gives its size and corners. */
   className: string;
 }
 
-export function Photo({source, label, size = 'thumb', fit = 'cover', className}: PhotoProps) {
-  const uri = usePhotoUri(source, size);
-  const ground = fit === 'cover' ? 'bg-line' : '';
+export function Photo({
+  source,
+  label,
+  size = 'thumb',
+  fit = 'cover',
+  keepPrevious,
+  className,
+}: PhotoProps) {
+  const uri = usePhotoUri(source, size, {keepPrevious});
+  const background = fit === 'cover' ? 'bg-line' : '';
 
   return (
     <View
@@ -24,7 +33,7 @@ export function Photo({source, label, size = 'thumb', fit = 'cover', className}:
       role="img"
       aria-label={uri === null ? `${label}, not loaded` : label}
       aria-busy={uri === undefined}
-      className={`overflow-hidden ${ground} ${className}`}>
+      className={`overflow-hidden ${background} ${className}`}>
       <View aria-hidden className="flex-1 items-center justify-center">
         {uri === undefined && <Spinner tone="muted" />}
         {uri === null && <Icon as={ImageOff} tone="muted" />}
