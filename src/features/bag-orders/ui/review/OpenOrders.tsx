@@ -13,7 +13,7 @@ import {OpenOrderRow} from './OpenOrderRow';
 import {TotalsCard} from './TotalsCard';
 
 /** The chosen wave keeps its chip after its last order is fulfilled. */
-function waveChoices(waves: string[], chosen?: string) {
+function buildWaveOptions(waves: string[], chosen?: string) {
   return [...new Set([undefined, ...waves, chosen])].map(value => ({
     value,
     label: value ? `Wave ${value}` : 'All',
@@ -21,8 +21,8 @@ function waveChoices(waves: string[], chosen?: string) {
 }
 
 export function OpenOrders({switcher}: {switcher: ReactNode}) {
-  const {orders, pickList, wave, selected, beingFulfilled, ...desk} = useOpenOrders();
-  const waves = waveChoices(pickList?.waves ?? [], wave);
+  const {orders, pickList, wave, selected, beingFulfilled, ...fulfillment} = useOpenOrders();
+  const waves = buildWaveOptions(pickList?.waves ?? [], wave);
   const hasOrders = orders.items.length > 0;
 
   const header = (
@@ -31,7 +31,13 @@ export function OpenOrders({switcher}: {switcher: ReactNode}) {
       {(hasOrders || !!wave) && (
         <TotalsCard title="Pick list" totals={pickList}>
           {waves.length > 1 && (
-            <ChipGroup wrap label="Wave" options={waves} value={wave} onChange={desk.setWave} />
+            <ChipGroup
+              wrap
+              label="Wave"
+              options={waves}
+              value={wave}
+              onChange={fulfillment.setWave}
+            />
           )}
         </TotalsCard>
       )}
@@ -39,8 +45,8 @@ export function OpenOrders({switcher}: {switcher: ReactNode}) {
         <SectionTitle
           title="Oldest first"
           action={{
-            label: desk.areAllSelected ? 'Select none' : 'Select all',
-            onPress: desk.toggleAll,
+            label: fulfillment.areAllSelected ? 'Select none' : 'Select all',
+            onPress: fulfillment.toggleAll,
           }}
         />
       )}
@@ -52,7 +58,7 @@ export function OpenOrders({switcher}: {switcher: ReactNode}) {
       <PagedList
         query={orders}
         keyOf={order => order.id}
-        onRefresh={desk.refresh}
+        onRefresh={fulfillment.refresh}
         header={header}
         empty={
           <EmptyState
@@ -66,8 +72,8 @@ export function OpenOrders({switcher}: {switcher: ReactNode}) {
             order={order}
             isSelected={selected.includes(order.id)}
             isBusy={beingFulfilled.includes(order.id)}
-            onSelect={isSelected => desk.select(order.id, isSelected)}
-            onFulfill={() => desk.fulfillOne(order.id)}
+            onSelect={isSelected => fulfillment.select(order.id, isSelected)}
+            onFulfill={() => fulfillment.fulfillOne(order.id)}
           />
         )}
       />
@@ -76,15 +82,15 @@ export function OpenOrders({switcher}: {switcher: ReactNode}) {
           <Input
             hideLabel
             label="Note"
-            placeholder="Note, such as where to collect (optional)"
+            placeholder="Pickup note (optional)"
             maxLength={limits.noteChars}
-            value={desk.note}
-            onChangeText={desk.setNote}
+            value={fulfillment.note}
+            onChangeText={fulfillment.setNote}
           />
           <Button
             label={`Mark ${countOf(selected.length, 'order')} fulfilled`}
             busy={beingFulfilled.length > 0}
-            onPress={desk.fulfillSelected}
+            onPress={fulfillment.fulfillSelected}
           />
         </View>
       )}

@@ -50,7 +50,7 @@ export function DefectSummary({entry, defects, children}: DefectSummaryProps) {
       )}
       <View className="flex-1">
         {defects.length > 1 && <Text variant="label">{ITEM_LABELS[item]}</Text>}
-        <Text numberOfLines={3}>{note}</Text>
+        <Text numberOfLines={5}>{note}</Text>
         {photoKeys.length > 1 && <Text variant="small">{countOf(photoKeys.length, 'photo')}</Text>}
         {children}
         {defect && <DefectStatus defect={defect} />}
