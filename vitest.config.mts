@@ -3,7 +3,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
-    include: ['{contract,server}/**/*.test.ts'],
+    include: ['{contract,dev,server}/**/*.test.ts'],
     globalSetup: 'server/test/global-setup.ts',
     // Far from every fleet in the tests, so that any use of the server's own zone shows.
     env: {TZ: 'Pacific/Auckland'},
