@@ -1,6 +1,7 @@
 import {PIN_LENGTH, type PushMessage, type Role} from '@vanside/contract';
 import axios from 'axios';
 import type {Tokens} from '@/shared/device';
+import type {EmployerAction, EmployerLogEntry} from '../employer/types';
 
 export interface TestLogin {
   name: string;
@@ -28,6 +29,8 @@ export function devServerClient(serverUrl: string) {
     logins: () => list<TestLogin>('/logins'),
     texts: (phone?: string) => list<ReceivedText>('/sms', {phone}),
     pushes: (token: string) => list<PushMessage>('/pushes', {token}),
+    listEmployerLog: () => list<EmployerLogEntry>('/employer/log'),
+    runEmployerAction: (action: EmployerAction) => http.post(`/employer/${action}`),
     signIn: async (phone: string) => (await http.post<Tokens>('/sign-ins', {phone})).data,
   };
 }

@@ -6,6 +6,7 @@ import {sql} from '../../server/src/platform/db';
 import type {Services} from '../../server/src/platform/services';
 import {seedPerson, unusedPhone, type PersonSeed} from '../../server/test/people';
 import {TEST_LOGIN_PHONES} from '../demo/cast';
+import {createEmployerRouter} from '../employer/router';
 import {allowPreview} from './browser-access';
 import type {Mailbox} from './mailbox';
 
@@ -71,6 +72,7 @@ export function withDevRoutes(mailbox: Mailbox) {
     const devApp = express()
       .disable('x-powered-by')
       .use(allowPreview)
+      .use('/dev/employer', createEmployerRouter(services))
       .use('/dev', devRoutes(services, mailbox))
       .use(api);
     // Whatever is not from a browser reaches the API directly, as it would in production.

@@ -4,6 +4,7 @@ import {startServer} from '../../server/src/server';
 import {createDatabaseIfMissing, databaseUrl} from '../../server/test/database';
 import {loopbackSettings} from '../../server/test/settings';
 import {seedDemo} from '../demo';
+import {getEmployerHost} from '../employer/config';
 import {moveTokenToHeader} from './browser-access';
 import {openMailbox} from './mailbox';
 import {withDevRoutes} from './routes';
@@ -22,11 +23,12 @@ function explainMissingDatabase(error: NodeJS.ErrnoException): never {
 export async function startDevServer() {
   await createDatabaseIfMissing().catch(explainMissingDatabase);
   const {PORT, MEDIA_DIR, ALLOWED_HOSTS, LOG_LEVEL, DEMO} = process.env;
+  const port = Number(PORT || 3000);
   const settings = loopbackSettings({
     databaseUrl,
-    port: Number(PORT || 3000),
+    port,
     mediaDir: resolve(MEDIA_DIR || '.media'),
-    allowedHosts: ALLOWED_HOSTS?.split(',') ?? [],
+    allowedHosts: [getEmployerHost(port), ...(ALLOWED_HOSTS?.split(',') ?? [])],
   });
   const mailbox = openMailbox(databaseUrl);
   const server = await startServer({

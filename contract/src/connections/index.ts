@@ -26,7 +26,12 @@ const connectionsSchema = object({
     }).nullable(),
     missingPayrollIdCount: aNumber,
   }),
-  safety: object({lastImport, recentEventCount: aNumber, recentClipCount: aNumber}),
+  safety: object({
+    lastImport,
+    recentEventCount: aNumber,
+    recentClipCount: aNumber,
+    failedClipCount: aNumber,
+  }),
   scorecard: object({
     lastImport,
     latestWeek: object({

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {watch, type PhoneSystem} from '../phone/system';
+import {EmployerSystem} from './EmployerSystem';
 import {PhoneControls} from './PhoneControls';
 import {ReceivedTexts} from './ReceivedTexts';
 import {SystemOverlay} from './SystemOverlay';
@@ -30,6 +31,7 @@ export function OnePhone({system}: {system: PhoneSystem}) {
           <TestLogins phoneFor={() => system} />
           <ReceivedTexts />
           <PhoneControls title="This phone" system={system} />
+          <EmployerSystem />
         </dialog>
       )}
     </div>

@@ -1,5 +1,6 @@
 import {isStaff} from '@vanside/contract';
 import type {PhoneSystem} from '../phone/system';
+import {EmployerSystem} from './EmployerSystem';
 import {PhoneControls} from './PhoneControls';
 import {ReceivedTexts} from './ReceivedTexts';
 import {SystemOverlay} from './SystemOverlay';
@@ -33,6 +34,7 @@ export function TwoPhones({systems}: {systems: Record<'driver' | 'staff', PhoneS
         {PHONES.map(({name, title}) => (
           <PhoneControls key={name} title={title} system={systems[name]} />
         ))}
+        <EmployerSystem />
       </aside>
     </div>
   );

@@ -34,8 +34,9 @@ function countRoutes(db: Db, fleetId: string, today: string) {
 }
 
 function countRecentSafetyEvents(db: Db, fleetId: string, today: string) {
-  return db.one<{recentEventCount: number; recentClipCount: number}>(sql`
-    select count(*) as recent_event_count, count(clip_key) as recent_clip_count
+  return db.one<Omit<Connections['safety'], 'lastImport'>>(sql`
+    select count(*) as recent_event_count, count(clip_key) as recent_clip_count,
+      count(clip_error) as failed_clip_count
     from safety_events
     where fleet_id = ${fleetId} and date > ${addDays(today, -RECENT_SAFETY_EVENT_DAYS)}`);
 }

@@ -12,7 +12,7 @@ import {
 import Papa from 'papaparse';
 import type {Db} from '../../platform/db';
 import {conflict} from '../../platform/errors';
-import {readFleet} from '../fleet/queries';
+import {readFleet} from '../fleet';
 import {listPayrollEntries} from './queries';
 
 interface ExportOptions extends PayPeriod {

@@ -107,11 +107,16 @@ function buildSafetySummary({safety}: Connections, hasCameras: boolean): Connect
     },
   ];
   if (hasCameras) facts.push({label: 'Video', value: countOf(safety.recentClipCount, 'clip')});
+  const problems = getImportProblems(safety.lastImport, 'safety import');
+  if (safety.failedClipCount > 0) {
+    const label = `${countOf(safety.failedClipCount, 'clip')} couldn't be copied from your provider`;
+    problems.push({label, destination: ['Reviews', {panel: 'safety'}]});
+  }
   return {
     title: 'Safety',
     lastActivity: getImportActivity(safety.lastImport),
     facts,
-    problems: getImportProblems(safety.lastImport, 'safety import'),
+    problems,
     actions: getImportActions('safety-events'),
   };
 }
