@@ -84,7 +84,7 @@ export function createEmployerActions({
       const score = {
         driverExternalId,
         weekStart: getLastWeekStart(),
-        packagesPerStop: randomInt(10, 21) / 10,
+        packagesPerStop: randomInt(100, 201) / 100,
       };
       const {rows} = await getClient('Back office').call(routes.linkScores, {
         body: {items: [score]},

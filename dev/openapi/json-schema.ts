@@ -1,14 +1,14 @@
 import {convertSchema} from '@sodaru/yup-to-json-schema';
-import type {AnySchema, SchemaDescription} from 'yup';
+import type {AnySchema} from 'yup';
 
 type JsonSchema = ReturnType<typeof convertSchema>;
-type ConverterOptions = Parameters<typeof convertSchema>[1];
+type Converters = Required<NonNullable<Parameters<typeof convertSchema>[1]>>['converters'];
 
 /** A `mixed` schema is described only by its metadata: `item` from batchOf, or `jsonSchema`. */
-function convertMixed({meta = {}}: SchemaDescription): JsonSchema {
+const convertMixed: Converters['mixed'] = ({meta = {}}) => {
   if (!meta.item) return meta.jsonSchema;
   return {type: 'array', maxItems: meta.maxItems, items: convertToJsonSchema(meta.item)};
-}
+};
 
 /** Corrects the converter's output in place, recursively. */
 function normalizeSchema(schema: JsonSchema) {
@@ -29,7 +29,7 @@ function normalizeSchema(schema: JsonSchema) {
 
 export function convertToJsonSchema(schema: AnySchema): JsonSchema {
   // The library merges `converters` over its defaults, although its type requires all of them.
-  const jsonSchema = convertSchema(schema, {converters: {mixed: convertMixed}} as ConverterOptions);
+  const jsonSchema = convertSchema(schema, {converters: {mixed: convertMixed} as Converters});
   normalizeSchema(jsonSchema);
   return jsonSchema;
 }
