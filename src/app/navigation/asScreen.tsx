@@ -6,10 +6,14 @@ function WhileFocused({children}: {children: ReactNode}) {
   return <ShownContext value={useIsFocused()}>{children}</ShownContext>;
 }
 
-/** Hands a component its params as props, and tells its reads whether they are on screen. */
+/** Passes `route.params` to `component` as props, and provides its focus state to its queries. */
 export function asScreen(component: (props: never) => ReactNode) {
   // `useNavigate` has checked the params against this component's props.
-  const Content = memo(component as ComponentType);
+  const Component = component as ComponentType;
+  // In React 19.2, `useEffectEvent` keeps its first closure in a component passed directly to `memo`.
+  const Content = memo(function MemoizedContent(props: object) {
+    return <Component {...props} />;
+  });
   return function RoutedScreen({route}: {route: RouteProp<ParamListBase>}) {
     return (
       <WhileFocused>
