@@ -54,7 +54,8 @@ export async function captureScene(
   phone.setDefaultTimeout(20_000);
 
   try {
-    await (scene.role ? phone.getByRole('tablist').last() : phone.button('Send code')).waitFor();
+    const tabBar = phone.getByRole('tablist', {includeHidden: true}).last();
+    await (scene.role ? tabBar : phone.button('Send code')).waitFor();
     await variant.prepare?.(phone);
     await scene.navigate?.(phone, server);
     if (variant.showsLoading) {
