@@ -3,7 +3,7 @@ import {sql, type Db} from '../../platform/db';
 import {conflict, forbidden, found, invalid} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {validate} from '../../platform/validate';
-import {scheduleReminder, tellDriver} from './notices';
+import {markNotificationsRead, scheduleReminder, tellDriver} from './notices';
 import {findByClientId, insertDocument, lockDocument, lockRecipient} from './queries';
 import {recordStep, type Act} from './trail';
 
@@ -29,7 +29,7 @@ export async function issueDocument(tx: Db, act: Act, input: NewDocument) {
 
 export async function withdrawDocument(tx: Db, act: Act, id: string, reason: string) {
   const document = found(await lockDocument(tx, act.caller, id), 'document');
-  // A driver who has since joined the staff may have left a document unsigned.
+  // The caller can be `driverId` after a role change from Driver to staff.
   if (document.driverId === act.caller.personId) {
     throw forbidden("You can't withdraw a document that was issued to you.");
   }
@@ -40,5 +40,6 @@ export async function withdrawDocument(tx: Db, act: Act, id: string, reason: str
 
   await recordStep(tx, act, document, 'withdrawn', reason);
   await tx.run(sql`update documents set withdrawn_at = ${act.now} where id = ${id}`);
+  await markNotificationsRead(tx, document, act.now);
   await tellDriver(tx, document, 'withdrawn', act.now);
 }

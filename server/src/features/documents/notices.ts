@@ -2,7 +2,8 @@ import {addDays, type IssuedDocument} from '@vanside/contract';
 import {sql, type Db} from '../../platform/db';
 import {instantIn} from '../../platform/fleet-time';
 import {enqueue, type Job} from '../../platform/jobs';
-import {notify} from '../notifications';
+import {only} from '../../platform/live';
+import {markSubjectRead, notify} from '../notifications';
 import {AWAITS_SIGNATURE} from './queries';
 import type {Act} from './trail';
 
@@ -23,6 +24,11 @@ export function tellDriver(tx: Db, {id, driverId}: Addressed, news: keyof typeof
     [{...WORDS[news], personId: driverId, kind: 'document', subject: 'document', subjectId: id}],
     now,
   );
+}
+
+/** Call it when the driver no longer needs to act on the document. */
+export function markNotificationsRead(tx: Db, {id, driverId}: IssuedDocument, now: Date) {
+  return markSubjectRead(tx, only(driverId), {subject: 'document', subjectId: id}, now);
 }
 
 export const remindOfDueDate: Job<{documentId: string}> = {

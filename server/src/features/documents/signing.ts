@@ -5,6 +5,7 @@ import type {FileStore} from '../../platform/file-store';
 import {attachMedia} from '../media';
 import {emitWebhooks} from '../webhooks';
 import {holdsSignature} from './ink';
+import {markNotificationsRead} from './notices';
 import {lockDocument} from './queries';
 import {sealOf, sha256} from './seal';
 import {recordOpening, recordStep, type Act} from './trail';
@@ -48,6 +49,7 @@ export async function signDocument(
       signature_key = ${signatureKey}, signature_hash = ${signatureHash},
       seal = ${sealOf({...document, comment, signedAt}, signatureHash)}
     where id = ${id}`);
+  await markNotificationsRead(tx, document, now);
 
   const data = {documentId: id, kind, signedAt};
   await emitWebhooks(
@@ -71,4 +73,5 @@ export async function declineDocument(tx: Db, act: Act, id: string, reason: stri
   await recordOpening(tx, act, document);
   await recordStep(tx, act, document, 'declined', reason);
   await tx.run(sql`update documents set declined_at = ${act.now} where id = ${id}`);
+  await markNotificationsRead(tx, document, act.now);
 }

@@ -162,3 +162,22 @@ test('webhooks carry the dates of call-outs and decided time off, and nothing el
     },
   ]);
 });
+
+test("a decision marks another reviewer's notification as read", async () => {
+  const {driver, hr, add} = await server.createFleet();
+  const otherReviewer = await add({name: 'Omar Farouk', role: 'HR'});
+  const id = await send(driver, CALL_OUT);
+  expect(await otherReviewer.call(routes.getUnreadNotifications)).toMatchObject({count: 1});
+
+  await decide(hr, id, 'Approved');
+  expect(await otherReviewer.call(routes.getUnreadNotifications)).toMatchObject({count: 0});
+});
+
+test("a cancellation marks HR's notification as read", async () => {
+  const {driver, hr} = await server.createFleet();
+  const id = await send(driver, TIME_OFF);
+  expect(await hr.call(routes.getUnreadNotifications)).toMatchObject({count: 1});
+
+  await cancel(driver, id);
+  expect(await hr.call(routes.getUnreadNotifications)).toMatchObject({count: 0});
+});

@@ -2,6 +2,8 @@ import type {HrRequest, RequestDecision} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
 import type {Db} from '../../platform/db';
 import {conflict, forbidden, found} from '../../platform/errors';
+import {hrAnd} from '../../platform/live';
+import {markSubjectRead} from '../notifications';
 import {announceCancelled, announceDecided} from './announcements';
 import {lockRequest, saveCancellation, saveDecision} from './queries';
 
@@ -9,6 +11,10 @@ function refuseIfDecided({status, reviewerId, reviewerName}: HrRequest, caller: 
   if (status === 'Pending') return;
   const reviewer = reviewerId === caller.personId ? 'You' : reviewerName;
   throw conflict('already_decided', `${reviewer} already ${status.toLowerCase()} this request.`);
+}
+
+function markHrNotificationsRead(tx: Db, fleetId: string, requestId: string, now: Date) {
+  return markSubjectRead(tx, hrAnd(fleetId), {subject: 'request', subjectId: requestId}, now);
 }
 
 export async function decideRequest(
@@ -19,13 +25,14 @@ export async function decideRequest(
   now: Date,
 ) {
   const request = found(await lockRequest(tx, reviewer, id), 'request');
-  // A driver who has since moved to HR may have left a request waiting.
+  // The reviewer can be `driverId` after a role change from Driver to HR.
   if (request.driverId === reviewer.personId) throw forbidden("You can't decide your own request.");
   if (request.cancelledAt)
     throw conflict('cancelled', `${request.driverName} cancelled this request.`);
   refuseIfDecided(request, reviewer);
 
   const decided = await saveDecision(tx, reviewer, id, decision, now);
+  await markHrNotificationsRead(tx, reviewer.fleetId, id, now);
   await announceDecided(tx, reviewer.fleetId, decided, now);
   return decided;
 }
@@ -41,6 +48,7 @@ export async function cancelRequest(
   refuseIfDecided(request, driver);
 
   const cancelled = await saveCancellation(tx, id, now);
+  await markHrNotificationsRead(tx, driver.fleetId, id, now);
   await announceCancelled(tx, driver.fleetId, cancelled, now);
   return cancelled;
 }
