@@ -13,11 +13,12 @@ interface DocumentTextProps {
 
 /** Used by both the detail screen and the staff preview, so that the two cannot differ. */
 export function DocumentText({document}: DocumentTextProps) {
-  const {formatDate} = useAbsoluteDates();
+  const {formatDate, formatTimestamp} = useAbsoluteDates();
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <DocumentBadge document={document} />
+        {!!document.signedAt && <Text variant="small">{formatTimestamp(document.signedAt)}</Text>}
         {!!document.dueDate && <Text variant="small">Due {formatDate(document.dueDate)}</Text>}
       </View>
       {/* One node for each paragraph lets a screen reader step through a long body. */}

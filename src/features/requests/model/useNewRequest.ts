@@ -32,7 +32,9 @@ export function useNewRequest(fixedType?: RequestType) {
   });
   const {control, trigger} = form;
   const {clientId, clearDraft} = useFormDraft(form, `request/${fixedType ?? 'any'}`);
-  const [type, startDate, endDate] = useWatch({control, name: ['type', 'startDate', 'endDate']});
+  const type: RequestType = useWatch({control, name: 'type'});
+  const startDate = useWatch({control, name: 'startDate'});
+  const endDate = useWatch({control, name: 'endDate'});
 
   // The rule spans both dates, but react-hook-form revalidates only the field that changed.
   useEffect(() => {

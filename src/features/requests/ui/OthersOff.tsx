@@ -29,8 +29,11 @@ export function OthersOff({absences, maxCount = absences.length}: OthersOffProps
         )}
         {absences.slice(0, maxCount).map(absence => (
           <Text key={absence.id} variant="small">
-            {absence.driverName}, {daysOffInWords(absence.startDate, absence.endDate, day)} (
-            {formatAbsenceStatus(absence)})
+            <Text variant="small" tone="ink">
+              {absence.driverName}
+            </Text>{' '}
+            · {daysOffInWords(absence.startDate, absence.endDate, day)},{' '}
+            {formatAbsenceStatus(absence)}
           </Text>
         ))}
         {hiddenCount > 0 && <Text variant="small">and {hiddenCount} more</Text>}

@@ -1,8 +1,12 @@
-import {awaitsDecision, type HrRequest, type OtherAbsence} from '@vanside/contract';
+import {awaitsDecision, dateInWords, type HrRequest, type OtherAbsence} from '@vanside/contract';
+import Clock from 'lucide-react-native/icons/clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {View} from 'react-native';
 import {Avatar} from '@/components/ui/avatar';
+import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {Card, Divider} from '@/components/ui/card';
+import {Fact} from '@/components/ui/fact';
 import {ListRow} from '@/components/ui/list-row';
 import {Text} from '@/components/ui/text';
 import {useFleetClock} from '@/shared/lib';
@@ -11,9 +15,31 @@ import {TextSection} from '@/shared/ui/TextSection';
 import {OthersOff} from './OthersOff';
 import {DriverRequestRow, ReviewerRequestRow} from './RequestRows';
 
-function DecisionCard({request}: {request: HrRequest}) {
-  const {status, reviewerName, reviewerComment, decidedAt} = request;
+const DATE_FORMAT = 'ddd, MMM D, YYYY';
+
+function DateRange({startDate, endDate}: {startDate: string; endDate: string}) {
+  return (
+    <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+      <Fact label="First day off" value={dateInWords(startDate, DATE_FORMAT)} className="grow" />
+      <Fact label="Last day off" value={dateInWords(endDate, DATE_FORMAT)} className="grow" />
+    </View>
+  );
+}
+
+function StatusCard({request}: {request: HrRequest}) {
+  const {status, reviewerName, reviewerComment, decidedAt, cancelledAt} = request;
   const {dayAndTimeOf} = useFleetClock();
+  if (cancelledAt) {
+    return (
+      <Card>
+        <ListRow
+          leading={<Avatar name={request.driverName} />}
+          title={`Cancelled by ${request.driverName}`}
+          subtitle={dayAndTimeOf(cancelledAt)}
+        />
+      </Card>
+    );
+  }
   if (!reviewerName || !decidedAt) return null;
   return (
     <Card>
@@ -34,7 +60,9 @@ interface RequestDetailsProps {
 }
 
 export function RequestDetails({request, othersOff, isDriver}: RequestDetailsProps) {
+  const {startDate, endDate} = request;
   const {open} = useNavigate();
+  const isPending = awaitsDecision(request);
   // Account deletion keeps the dates of approved leave and empties its `reason`.
   const isDriverDeleted = request.reason === '';
 
@@ -46,17 +74,27 @@ export function RequestDetails({request, othersOff, isDriver}: RequestDetailsPro
         ) : (
           <ReviewerRequestRow request={request} />
         )}
+        {!!startDate && !!endDate && (
+          <>
+            <Divider />
+            <DateRange startDate={startDate} endDate={endDate} />
+          </>
+        )}
         {!isDriverDeleted && (
           <>
             <Divider />
             <TextSection title="Reason" text={request.reason} />
           </>
         )}
-        {othersOff && !!request.startDate && awaitsDecision(request) && (
-          <OthersOff absences={othersOff} />
-        )}
+        {othersOff && !!startDate && isPending && <OthersOff absences={othersOff} />}
       </Card>
-      <DecisionCard request={request} />
+      <StatusCard request={request} />
+      {isDriver && isPending && (
+        <Banner
+          icon={Clock}
+          message="Waiting for HR. You'll get a notification when they answer."
+        />
+      )}
       {!isDriverDeleted && (
         <Button
           variant="outline"
