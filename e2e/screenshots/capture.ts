@@ -32,7 +32,11 @@ async function takeStableScreenshot(phone: Phone, path: string) {
 }
 
 async function findAxeViolations(phone: Phone) {
-  const {violations} = await new AxeBuilder({page: phone}).withTags(WCAG_TAGS).analyze();
+  // Legacy mode skips the extra page that axe opens to merge results across frames.
+  const {violations} = await new AxeBuilder({page: phone})
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .analyze();
   return violations.flatMap(({id, help, nodes}) =>
     nodes.map(({html}) => `${id} (${help}): ${html.slice(0, 200)}`),
   );

@@ -1,7 +1,8 @@
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is preferred: it opens a page several times faster than the full browser.
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
