@@ -1,11 +1,14 @@
 import type {Thread} from '@vanside/contract';
 
-/** Names a thread without its id, which a phone that is offline may never have learned. */
-export type ThreadAddress = Pick<Thread, 'driverId' | 'kind'>;
+/** Identifies a thread without its id, which an offline phone may not have cached. */
+export interface ThreadAddress extends Pick<Thread, 'driverId' | 'kind'> {
+  /** Display only: titles the thread and its outbox items for staff. */
+  driverName?: string;
+}
 
 declare module '@/shared/outbox/items' {
   interface OutboxPayloads {
-    /** Takes at most one photo. Staff add the driver's name, for the list of unsent work. */
-    message: ThreadAddress & {body: string; driverName?: string};
+    /** The item takes at most one photo. */
+    message: ThreadAddress & {body: string};
   }
 }

@@ -3,6 +3,7 @@ import {isTemporary} from '@/shared/api/ApiError';
 import {pagesOptions, updateCached} from '@/shared/api/reads';
 import type {Session} from '@/shared/auth';
 import {scopeStorage, storedValues} from '@/shared/lib/storage';
+import {QUERY_BY_FILTER} from './inboxFilters';
 
 // Receipts bypass the outbox, whose items are listed to the user and trigger a sign-out warning.
 
@@ -34,10 +35,12 @@ async function sendReceipt(session: Session, receipt: ReadReceipt) {
 function clearCachedUnreadCount({api, queryClient}: Session, threadId: string) {
   const clearCount = (thread: Thread) =>
     thread.id === threadId ? {...thread, unreadCount: 0} : thread;
-  updateCached(queryClient, pagesOptions(api, routes.listThreads, {query: {}}), list => ({
-    ...list,
-    pages: list.pages.map(page => ({...page, items: page.items.map(clearCount)})),
-  }));
+  for (const query of Object.values(QUERY_BY_FILTER)) {
+    updateCached(queryClient, pagesOptions(api, routes.listThreads, {query}), list => ({
+      ...list,
+      pages: list.pages.map(page => ({...page, items: page.items.map(clearCount)})),
+    }));
+  }
 }
 
 /** Clears the unread count optimistically, and sends the receipt now or after a reconnect. */

@@ -8,7 +8,7 @@ import {useDevice, type LocalFile} from '@/shared/device';
 import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
 
 interface ComposerOptions {
-  address: ThreadAddress & {driverName?: string};
+  address: ThreadAddress;
   /** Text from the previous screen, appended to the stored draft. */
   prefill?: string;
   onQueued(): void;

@@ -5,39 +5,33 @@ import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {useDebounced} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
-import {useThreads, type ThreadsQuery} from './useThreads';
+import {QUERY_BY_FILTER, getMatchSeq, type InboxFilterName} from './inboxFilters';
+import {useThreads} from './useThreads';
 
-const QUERY_BY_FILTER = {
-  all: {},
-  unread: {filter: 'unread'},
-  awaitingReply: {filter: 'awaitingReply'},
-  hr: {kind: 'HR'},
-} satisfies Record<string, ThreadsQuery>;
-
-export type InboxFilterName = keyof typeof QUERY_BY_FILTER;
+const HR_FILTER_OPTION = {value: 'hr', label: 'HR'} as const;
 
 export function useInbox() {
-  const me = useMe();
+  const {role, fleet} = useMe();
   const {open} = useNavigate();
-  const [filter, setFilter] = useState<InboxFilterName>('all');
+  const [filter, setFilter] = useState<InboxFilterName>(role === 'HR' ? 'hr' : 'all');
   const [searchText, setSearchText] = useState('');
   const [isDriverPickerOpen, setIsDriverPickerOpen] = useState(false);
   const search = useDebounced(searchText.trim()) || undefined;
+  const threads = useThreads({...QUERY_BY_FILTER[filter], search});
   const counts = useRead(routes.getInboxCounts).data;
 
-  const filterOptions: Choice<InboxFilterName>[] = [
+  const commonOptions: Choice<InboxFilterName>[] = [
     {value: 'all', label: 'All'},
-    ...(me.role === 'HR' ? [{value: 'hr', label: 'HR only'} as const] : []),
     {value: 'unread', label: 'Unread', count: counts?.unread},
     {value: 'awaitingReply', label: 'Awaiting reply', count: counts?.awaitingReply},
   ];
 
   return {
-    threads: useThreads({...QUERY_BY_FILTER[filter], search}),
+    threads,
     subtitle: counts?.awaitingReply
       ? `${countOf(counts.awaitingReply, 'driver')} awaiting a reply`
-      : me.fleet.name,
-    filterOptions,
+      : fleet.name,
+    filterOptions: role === 'HR' ? [HR_FILTER_OPTION, ...commonOptions] : commonOptions,
     filter,
     setFilter,
     searchText,
@@ -45,13 +39,10 @@ export function useInbox() {
     isSearching: !!search,
     isDriverPickerOpen,
     setIsDriverPickerOpen,
-    openThread: ({id, preview, lastSeq}: Thread) =>
-      open('Thread', {
-        threadId: id,
-        ...(preview && preview.seq < lastSeq && {matchSeq: preview.seq}),
-      }),
-    startThread: (driver: {id: string}) =>
-      open('Thread', {driverId: driver.id, kind: deskOf(me.role)}),
+    openThread: (thread: Thread) =>
+      open('Thread', {threadId: thread.id, matchSeq: getMatchSeq(thread)}),
+    startThread: (driver: {id: string; name: string}) =>
+      open('Thread', {driverId: driver.id, driverName: driver.name, kind: deskOf(role)}),
     openAnnouncements: () => open('Announcements'),
   };
 }

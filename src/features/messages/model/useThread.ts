@@ -14,10 +14,10 @@ function getDriverHeader({fleet}: Me, address?: ThreadAddress) {
   };
 }
 
-function getStaffHeader(thread?: Thread) {
+function getStaffHeader(address?: ThreadAddress, thread?: Thread) {
   const route = thread?.routeCode ? `Route ${thread.routeCode}` : 'No route today';
   return {
-    title: thread?.driverName,
+    title: address?.driverName,
     subtitle: thread && `${thread.kind} · ${route}`,
     phone: thread?.driverPhone,
   };
@@ -41,7 +41,7 @@ export function useThread(target: ThreadTarget) {
     query,
     thread,
     address: hasStatus(query.error, 404) ? undefined : address,
-    header: isDriver ? getDriverHeader(me, address) : getStaffHeader(thread),
+    header: isDriver ? getDriverHeader(me, address) : getStaffHeader(address, thread),
     waiveReply: canWaiveReply
       ? () => waiveMutation.mutate({params: {id: thread.id}, body: {seq: thread.lastSeq}})
       : undefined,

@@ -6,6 +6,7 @@ import {useFleetClock} from '@/shared/lib';
 import {useIsShown} from '@/shared/navigation';
 import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
 import {formatExcerpt, formatQueuedPreview, formatThreadPreview} from './format';
+import {getMatchSeq} from './inboxFilters';
 import {useQueuedMessages} from './useThreads';
 
 interface ThreadPreview {
@@ -26,13 +27,13 @@ function useStoredDraft(address: ThreadAddress) {
   return draft && !isDraftEmpty(draft) ? draft : undefined;
 }
 
-/** In order of priority: a search match, an outbox item, an unread message, a draft, the last message. */
+/** By priority: search match, outbox item, unread message, draft, last message. */
 export function useThreadPreview(address: ThreadAddress, thread?: Thread): ThreadPreview {
   const userId = useMe().id;
   const clock = useFleetClock();
   const outboxItem = useQueuedMessages(address).at(-1);
   const draft = useStoredDraft(address);
-  const isSearchMatch = !!thread?.preview && thread.preview.seq < thread.lastSeq;
+  const isSearchMatch = !!thread && getMatchSeq(thread) !== undefined;
 
   if (outboxItem && !isSearchMatch) {
     return {

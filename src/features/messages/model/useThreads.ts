@@ -1,11 +1,10 @@
-import {routes, type RouteInput} from '@vanside/contract';
+import {routes} from '@vanside/contract';
 import {useMemo} from 'react';
 import type {ThreadAddress} from '@/entities/message';
 import {usePages, useRead} from '@/shared/api';
 import {useOutboxItems} from '@/shared/outbox';
+import type {ThreadsQuery} from './inboxFilters';
 import {getAddressKey} from './threadQuery';
-
-export type ThreadsQuery = NonNullable<RouteInput<typeof routes.listThreads>['query']>;
 
 export const useThreads = (query: ThreadsQuery = {}) =>
   usePages(routes.listThreads, {query}, {keepPrevious: !!query.search, persist: !query.search});

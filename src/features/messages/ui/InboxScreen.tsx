@@ -1,22 +1,19 @@
-import type {Thread} from '@vanside/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type {ComponentProps} from 'react';
-import {Avatar} from '@/components/ui/avatar';
 import {ChipGroup} from '@/components/ui/chip';
 import {Fab} from '@/components/ui/fab';
 import {IconButton} from '@/components/ui/icon-button';
 import {SearchInput} from '@/components/ui/search-input';
 import {DriverSheet} from '@/entities/person';
-import {useMe} from '@/shared/auth';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
-import {useInbox, type InboxFilterName} from '../model/useInbox';
-import {CallButton} from './CallButton';
-import {ThreadRow} from './ThreadRow';
+import type {InboxFilterName} from '../model/inboxFilters';
+import {useInbox} from '../model/useInbox';
+import {InboxRow} from './InboxRow';
 
 const NO_DRIVERS = {
   title: 'No drivers yet',
@@ -38,22 +35,6 @@ const EMPTY_STATES: Record<InboxFilterName | 'search', ComponentProps<typeof Emp
     message: "Try a driver's name, or a word from a message.",
   },
 };
-
-function InboxRow({thread, onPress}: {thread: Thread; onPress: () => void}) {
-  const {driverName, driverPhone, driverActive, routeCode, kind} = thread;
-  const routeLabel = driverActive ? (routeCode ?? 'No route') : 'No longer driving';
-  return (
-    <ThreadRow
-      address={thread}
-      thread={thread}
-      title={driverName}
-      subtitle={useMe().role === 'HR' ? `${kind} · ${routeLabel}` : routeLabel}
-      leading={<Avatar name={driverName} />}
-      action={<CallButton name={driverName} phone={driverPhone} className="-mr-3" />}
-      onPress={onPress}
-    />
-  );
-}
 
 export function InboxScreen() {
   const inbox = useInbox();
@@ -96,7 +77,13 @@ export function InboxScreen() {
           </>
         }
         empty={<EmptyState {...EMPTY_STATES[inbox.isSearching ? 'search' : inbox.filter]} />}
-        renderItem={thread => <InboxRow thread={thread} onPress={() => inbox.openThread(thread)} />}
+        renderItem={thread => (
+          <InboxRow
+            thread={thread}
+            isSearchResult={inbox.isSearching}
+            onPress={() => inbox.openThread(thread)}
+          />
+        )}
       />
       <DriverSheet
         title="New message"

@@ -17,7 +17,7 @@ const NOTICES = {
   hrInDispatch: {
     icon: Eye,
     tone: 'neutral',
-    text: 'Dispatchers read this thread. Looking leaves it unread for them.',
+    text: "This is Dispatch's thread. It stays unread for them.",
   },
   noHrStaff: {
     icon: Lock,

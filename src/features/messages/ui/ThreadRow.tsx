@@ -16,6 +16,7 @@ interface ThreadRowProps {
   subtitle?: string;
   /** Replaces the preview of an empty thread. */
   placeholder?: string;
+  previewLineCount?: number;
   leading: ReactNode;
   action?: ReactNode;
   onPress: () => void;
@@ -27,6 +28,7 @@ export function ThreadRow({
   title,
   subtitle,
   placeholder,
+  previewLineCount = 2,
   leading,
   action,
   onPress,
@@ -57,7 +59,7 @@ export function ThreadRow({
               <Text
                 variant="small"
                 tone={unreadCount ? 'ink' : 'muted'}
-                numberOfLines={2}
+                numberOfLines={previewLineCount}
                 className="flex-1">
                 {preview}
               </Text>
