@@ -14,11 +14,11 @@ function getDriverHeader({fleet}: Me, address?: ThreadAddress) {
   };
 }
 
-function getStaffHeader(address?: ThreadAddress, thread?: Thread) {
-  const route = thread?.routeCode ? `Route ${thread.routeCode}` : 'No route today';
+function getStaffHeader({role}: Me, address?: ThreadAddress, thread?: Thread) {
+  const routeLabel = thread?.routeCode ? `Route ${thread.routeCode}` : 'No route today';
   return {
     title: address?.driverName,
-    subtitle: thread && `${thread.kind} · ${route}`,
+    subtitle: thread && (role === 'HR' ? `${thread.kind} · ${routeLabel}` : routeLabel),
     phone: thread?.driverPhone,
   };
 }
@@ -41,7 +41,7 @@ export function useThread(target: ThreadTarget) {
     query,
     thread,
     address: hasStatus(query.error, 404) ? undefined : address,
-    header: isDriver ? getDriverHeader(me, address) : getStaffHeader(address, thread),
+    header: isDriver ? getDriverHeader(me, address) : getStaffHeader(me, address, thread),
     waiveReply: canWaiveReply
       ? () => waiveMutation.mutate({params: {id: thread.id}, body: {seq: thread.lastSeq}})
       : undefined,

@@ -1,9 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {Keyboard, TextInput, View} from 'react-native';
+import {Keyboard, TextInput, View, type TextInputProps} from 'react-native';
 import {FieldError} from '@/components/ui/field';
 import {IconButton} from '@/components/ui/icon-button';
 import {Text} from '@/components/ui/text';
@@ -14,16 +15,14 @@ import type {ComposerState} from '../model/useComposer';
 const MAX_LINE_COUNT = 5;
 const VERTICAL_PADDING = 12;
 
-function MessageInput({composer: {draft, setBody}}: {composer: ComposerState}) {
+function MessageInput(props: Pick<TextInputProps, 'placeholder' | 'value' | 'onChangeText'>) {
   const palette = usePalette();
   const typeSize = useTypeSize('body');
   return (
     <TextInput
       multiline
       aria-label="Message"
-      placeholder={draft.photo ? 'Add a caption' : 'Message'}
-      value={draft.body}
-      onChangeText={setBody}
+      {...props}
       placeholderTextColor={palette.muted}
       cursorColor={palette.action}
       keyboardAppearance={useTheme().scheme}
@@ -41,6 +40,14 @@ function MessageInput({composer: {draft, setBody}}: {composer: ComposerState}) {
 export function Composer({composer}: {composer: ComposerState}) {
   const {draft, validationError} = composer;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  // Typing collapses the two photo buttons into one, which widens the input.
+  const showsPhotoButtons = draft.body === '' || isExpanded;
+
+  function handleChangeText(body: string) {
+    setIsExpanded(false);
+    composer.setBody(body);
+  }
 
   function openCamera() {
     Keyboard.dismiss();
@@ -66,11 +73,21 @@ export function Composer({composer}: {composer: ComposerState}) {
       <View className="-mr-2 flex-row items-end gap-2">
         {!draft.photo && (
           <View className="-ml-3.5 -mr-1.5 flex-row">
-            <IconButton icon={Camera} label="Take a photo" onPress={openCamera} />
-            <IconButton icon={ImageIcon} label="Choose a photo" onPress={composer.pickPhoto} />
+            {showsPhotoButtons ? (
+              <>
+                <IconButton icon={Camera} label="Take a photo" onPress={openCamera} />
+                <IconButton icon={ImageIcon} label="Choose a photo" onPress={composer.pickPhoto} />
+              </>
+            ) : (
+              <IconButton icon={Plus} label="Add a photo" onPress={() => setIsExpanded(true)} />
+            )}
           </View>
         )}
-        <MessageInput composer={composer} />
+        <MessageInput
+          placeholder={draft.photo ? 'Add a caption' : 'Message'}
+          value={draft.body}
+          onChangeText={handleChangeText}
+        />
         <IconButton
           variant="filled"
           icon={SendHorizontal}

@@ -51,10 +51,13 @@ export function MessageBubble({bubble, isHighlighted}: MessageBubbleProps) {
       className={`py-0.5 ${style.row} ${isLastInGroup ? 'pb-2.5' : ''} ${isHighlighted ? 'bg-caution-tint' : 'bg-page'}`}>
       <View
         style={shadows.card}
-        className={`max-w-full rounded-[18px] ${style.background} ${isLastInGroup ? style.lastCorner : ''} ${photo ? 'w-[226px]' : ''}`}>
+        className={`max-w-full rounded-[18px] ${style.background} ${isLastInGroup && body ? style.lastCorner : ''} ${photo ? 'w-[226px]' : ''}`}>
         {!!photo && (
           <View className="p-1">
             <PhotoButton
+              // The local image stays until the uploaded one loads. `key` resets a recycled row.
+              key={bubble.key}
+              keepPrevious
               source={photo}
               label="photo"
               className="h-40 rounded-card"

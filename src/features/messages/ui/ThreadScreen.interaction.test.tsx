@@ -76,8 +76,9 @@ it('sends a library photo with its caption', async () => {
   phone.server.answer(routes.uploadMedia, {key: 'photo-key'});
   await openThread(phone);
 
-  await pressLabel('Choose a photo');
   await typeMessage('Cracked mirror');
+  await pressLabel('Add a photo');
+  await pressLabel('Choose a photo');
   await pressLabel('Send');
 
   expect(listSentMessages(phone)).toMatchObject([
