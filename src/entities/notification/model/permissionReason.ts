@@ -1,9 +1,9 @@
 import type {Role} from '@vanside/contract';
 
 const PERMISSION_REASONS: Record<Role, string> = {
-  Driver: 'Know when your route changes or dispatch sends you a message.',
-  Dispatcher: 'Know when a driver calls out, reports a van or sends a message.',
-  HR: 'Know when a driver sends a request or a message.',
+  Driver: 'Without them, you could miss a route change or a message from dispatch.',
+  Dispatcher: 'Without them, you could miss a call-out, a failed inspection or a message.',
+  HR: 'Without them, you could miss a request or a message from a driver.',
 };
 
 export const getPermissionReason = (role: Role) => PERMISSION_REASONS[role];

@@ -47,7 +47,12 @@ export function NotificationRow({notification, onPress}: NotificationRowProps) {
       className="-my-2.5 flex-row items-start gap-3 py-3">
       <IconTile icon={icon} tone={isUnread ? tone : 'neutral'} />
       <View className="flex-1">
-        <Text weight={isUnread ? 'bold' : 'regular'}>{title}</Text>
+        <View className="flex-row items-center gap-2">
+          <Text weight={isUnread ? 'bold' : 'regular'} className="flex-1">
+            {title}
+          </Text>
+          {isUnread && <View className="h-2.5 w-2.5 rounded-full bg-action" />}
+        </View>
         <Text variant="small" tone={isUnread ? 'ink' : 'muted'}>
           {body}
         </Text>
@@ -55,7 +60,6 @@ export function NotificationRow({notification, onPress}: NotificationRowProps) {
           {time}
         </Text>
       </View>
-      <View className={`mt-1.5 h-2.5 w-2.5 rounded-full ${isUnread ? 'bg-action' : ''}`} />
     </Pressable>
   );
 }
