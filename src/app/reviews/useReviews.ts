@@ -1,5 +1,4 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
-import {countOf} from '@vanside/contract';
 import {
   REVIEW_PANELS,
   type ReviewPanel,
@@ -7,6 +6,7 @@ import {
   type ScreenParams,
 } from '@/shared/navigation';
 import {gather} from '../features';
+import {formatReviewsSummary} from './summary';
 
 const supplied = gather('reviewPanels');
 const panels = REVIEW_PANELS.flatMap(value => {
@@ -14,24 +14,23 @@ const panels = REVIEW_PANELS.flatMap(value => {
   return panel ? {...panel, value} : [];
 });
 
-const useCounted = <Panel extends ReviewPanel>(panel: Panel) => ({
-  ...panel,
-  count: panel.useCount?.() ?? 0,
+const usePanelCount = (panel: ReviewPanel) => ({
+  noun: panel.noun,
+  count: panel.useCount ? panel.useCount() : 0,
 });
 
-// The panels are fixed when the app loads, so their hooks run in the same order every time.
-const useCountedPanels = () => panels.map(useCounted);
+// `panels` is fixed when the app loads, so the hooks run in the same order on every render.
+const usePanelCounts = () => panels.map(usePanelCount);
 
-export const useReviewsTotal = () => useCountedPanels().reduce((sum, {count}) => sum + count, 0);
+export const useReviewsTotal = () => usePanelCounts().reduce((sum, {count = 0}) => sum + count, 0);
 
-export function useReviews(wanted?: ReviewPanelName) {
+export function useReviews(panelName?: ReviewPanelName) {
   const navigation = useNavigation<NavigationProp<Pick<ScreenParams, 'Reviews'>>>();
-  const waiting = useCountedPanels().filter(({count}) => count > 0);
 
   return {
     panels,
-    summary: waiting.map(({count, noun}) => countOf(count, noun)).join(' · ') || 'Nothing waiting',
-    chosen: panels.find(({value}) => value === wanted) ?? panels[0],
-    choose: (panel: ReviewPanelName) => navigation.setParams({panel}),
+    summary: formatReviewsSummary(usePanelCounts()),
+    selectedPanel: panels.find(({value}) => value === panelName) ?? panels[0],
+    selectPanel: (panel: ReviewPanelName) => navigation.setParams({panel}),
   };
 }
