@@ -81,7 +81,17 @@ const delayTodaysShifts: DemoSeed = async (fleet, {db, clock}) => {
     where driver_id = "driverId" and route_code = "routeCode" and date = ${fleet.today} and version = 1`);
 };
 
+/** A driver who has seen a route must have signed in. */
+const markDriversSignedIn: DemoSeed = async ({fleetId}, {db}) => {
+  await db.run(sql`
+    update people set auth_sub = gen_random_uuid()
+    where auth_sub is null
+      and id in (select driver_id from assignments where fleet_id = ${fleetId} and seen_at is not null)
+      and deleted_at is null`);
+};
+
 export const seedAssignments: DemoSeed = async (fleet, services) => {
   await insertRoutes(fleet, services);
   await delayTodaysShifts(fleet, services);
+  await markDriversSignedIn(fleet, services);
 };

@@ -31,7 +31,7 @@ export function HomeScreen() {
       <QueryView query={query} skeleton={skeleton}>
         {day => <DayCard day={day} isCurrent={isCurrent} absenceNotice={absenceNotice} />}
       </QueryView>
-      {!query.isPending && <InspectionCard day={query.data} />}
+      {!query.isPending && <InspectionCard day={query.data} isAbsent={!!absenceNotice} />}
       {query.data && <Updates day={query.data} />}
       <Shortcuts />
     </Screen>

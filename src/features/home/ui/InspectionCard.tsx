@@ -9,11 +9,17 @@ import {ListRow} from '@/components/ui/list-row';
 import {useNavigate} from '@/shared/navigation';
 import {useInspectionStatus} from '../model/useInspectionStatus';
 
-/** Without `day`, which a phone with no signal may lack, an inspection can still be made. */
-export function InspectionCard({day}: {day?: Today}) {
+interface InspectionCardProps {
+  /** Undefined when offline with no cached response. An inspection can still be started. */
+  day?: Today;
+  isAbsent: boolean;
+}
+
+export function InspectionCard({day, isAbsent}: InspectionCardProps) {
   const {open} = useNavigate();
   const {label, tone, detail} = useInspectionStatus(day?.inspection);
   const isDue = label === 'Due';
+  if (isDue && isAbsent && !day?.assignment) return null;
 
   return (
     <Card aria-label="Vehicle inspection">

@@ -1,5 +1,6 @@
 import {MINUTE_MS, timeInWords, type Assignment} from '@vanside/contract';
 import Clock from 'lucide-react-native/icons/clock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Divider} from '@/components/ui/card';
@@ -52,7 +53,9 @@ export function TodaysRoute({assignment}: {assignment: Assignment}) {
             !!value && <Fact key={label} label={label} value={value} className="grow" />,
         )}
       </View>
-      {version > 1 && <Text variant="caption">Last changed: {clock.dayAndTimeOf(updatedAt)}</Text>}
+      {version > 1 && (
+        <Badge tone="info" icon={RefreshCw} label={`Changed: ${clock.dayAndTimeOf(updatedAt)}`} />
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ interface RowBadge {
 interface RowContent {
   subtitle: string;
   badge?: RowBadge;
-  action?: 'assign' | 'handOver';
+  action?: 'assign' | 'handOver' | 'openInspection';
 }
 
 const CALLED_OUT: RowBadge = {label: 'Called out', tone: 'danger'};
@@ -38,6 +38,7 @@ export function getRowContent(entry: RosterEntry, isToday: boolean): RowContent 
       return {
         subtitle,
         badge: {label: countOf(inspection?.openDefects ?? 0, 'fail'), tone: 'danger'},
+        action: 'openInspection',
       };
     case 'noRoute':
       return {subtitle, action: 'assign'};

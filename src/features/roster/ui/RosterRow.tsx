@@ -18,8 +18,32 @@ interface RosterRowProps {
 
 export const RosterRow = memo(function RosterRow({entry, isToday, onOpenSheet}: RosterRowProps) {
   const {open} = useNavigate();
-  const {id, name, assignment} = entry;
+  const {id, name, assignment, inspection} = entry;
   const {subtitle, badge, action} = getRowContent(entry, isToday);
+
+  function renderActionBadge() {
+    if (action === 'assign') {
+      return (
+        <Badge
+          tone="action"
+          label="Assign"
+          aria-label={`Assign a route to ${name}`}
+          onPress={() => onOpenSheet({kind: action, entry})}
+        />
+      );
+    }
+    if (action === 'openInspection' && badge && inspection) {
+      return (
+        <Badge
+          {...badge}
+          aria-label={`${badge.label}: open ${name}'s inspection`}
+          onPress={() => open('InspectionReport', {id: inspection.id})}
+        />
+      );
+    }
+    return null;
+  }
+  const actionBadge = renderActionBadge();
 
   return (
     <View className="gap-3">
@@ -27,17 +51,8 @@ export const RosterRow = memo(function RosterRow({entry, isToday, onOpenSheet}: 
         leading={<Avatar name={name} />}
         title={name}
         subtitle={subtitle}
-        trailing={badge && <Badge {...badge} />}
-        action={
-          action === 'assign' && (
-            <Badge
-              tone="action"
-              label="Assign"
-              aria-label={`Assign a route to ${name}`}
-              onPress={() => onOpenSheet({kind: action, entry})}
-            />
-          )
-        }
+        trailing={!actionBadge && badge && <Badge {...badge} />}
+        action={actionBadge}
         onPress={() => open('Person', {id})}
       />
       {action === 'handOver' && (
