@@ -8,8 +8,8 @@ import {findAssignments} from './queries';
 const RECENT_DAYS = 21;
 const STATION_BEFORE_DATE = /(?<![a-z\d])([a-z]{3}\d)[ _-]+20\d\d[-_.]?\d\d[-_.]?\d\d/i;
 
-/** The values that stand in for what a file's rows omit. A link batch has none. */
-export interface ImportDefaults {
+/** The defaults for fields that a file's rows omit. A link batch has none. */
+interface ImportDefaults {
   /** The defaults that this file needs. A null value is a question for staff. */
   options: OfferedOptions;
   /** Keys of the driver-days whose stored station takes precedence over `options.station`. */

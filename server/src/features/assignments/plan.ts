@@ -18,7 +18,7 @@ export interface AssignmentSave {
   before?: StoredAssignment;
 }
 
-export type AssignmentPlan = AssignmentSave | {status: 'problem'; problem: Refusal};
+type AssignmentPlan = AssignmentSave | {status: 'problem'; problem: Refusal};
 
 export const getDriverDayKey = ({driverId, date}: DriverDay) => `${driverId} ${date}`;
 

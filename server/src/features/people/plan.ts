@@ -17,9 +17,9 @@ export interface PersonSave {
   changed: EditableField[];
 }
 
-export type PersonPlan = PersonSave | {status: 'problem'; problem: Refusal; person?: Person};
+type PersonPlan = PersonSave | {status: 'problem'; problem: Refusal; person?: Person};
 
-export interface Planning {
+interface Planning {
   fleetId: string;
   /** Everyone whom the rows could mean or collide with, in any fleet. */
   known: Person[];

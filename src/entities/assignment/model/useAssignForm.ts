@@ -9,11 +9,12 @@ import {useWarningCheck} from './useWarningCheck';
 
 const resolver = yupResolver(assignmentBody.shape({date: dateField('The day').required()}));
 
-const valuesOf = ({date, route}: DriverDay) => ({
+const buildDefaultValues = ({date, route}: DriverDay) => ({
   date,
   routeCode: route?.routeCode ?? '',
   station: route?.station ?? '',
-  shiftStart: route?.shiftStart ?? '',
+  // An empty string would fail the format rule before the required rule.
+  shiftStart: route?.shiftStart,
   wave: route?.wave ?? '',
   vanId: route?.vanId ?? '',
   staging: route?.staging ?? '',
@@ -35,7 +36,10 @@ export function useAssignForm(day: DriverDay, onSaved: () => void) {
   const {driver} = day;
   const toast = useToast();
   const passesWarnings = useWarningCheck();
-  const form = useForm({resolver, defaultValues: valuesOf(day)});
+  const form = useForm<AssignmentBody & {date: string}>({
+    resolver,
+    defaultValues: buildDefaultValues(day),
+  });
   const params = {id: driver.id, date: useWatch({control: form.control, name: 'date'})};
   const {data: suggestions} = useRead(
     routes.getAssignmentSuggestions,

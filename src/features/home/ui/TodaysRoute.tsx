@@ -47,7 +47,7 @@ export function TodaysRoute({assignment}: {assignment: Assignment}) {
         </View>
       </View>
       <Divider />
-      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {facts.map(
           ([label, value]) =>
             !!value && <Fact key={label} label={label} value={value} className="grow" />,

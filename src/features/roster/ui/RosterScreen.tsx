@@ -60,7 +60,7 @@ export function RosterScreen() {
             <EmptyState
               icon={Users}
               title="No drivers yet"
-              message="Import your list of drivers, or add them one by one."
+              message="Import your list, or add them one by one."
               action={{label: 'Import drivers', onPress: () => open('Import', {kind: 'roster'})}}
             />
           )
