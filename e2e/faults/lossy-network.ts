@@ -1,7 +1,7 @@
 import {AxiosError, getAdapter} from 'axios';
-import {WebSocket} from 'ws';
 import {createStore} from 'zustand/vanilla';
 import type {SessionDevice} from '@/shared/auth/session';
+import {openNodeSocket} from '../../test/node-socket';
 import type {Random} from './random';
 
 const LOST_RESPONSE_RATE = 0.05;
@@ -33,20 +33,16 @@ export function createLossyNetwork(
     },
 
     openSocket(url, accessToken, listeners) {
-      const socket = new WebSocket(random.pickItem(serverUrls) + new URL(url).pathname, {
-        headers: {Authorization: `Bearer ${accessToken}`},
+      const socketUrl = random.pickItem(serverUrls) + new URL(url).pathname;
+      const socket = openNodeSocket(socketUrl, accessToken, {
+        ...listeners,
+        onMessage(text) {
+          if (!random.nextBoolean(LOST_FRAME_RATE)) return listeners.onMessage(text);
+          countFault('dropped sockets');
+          socket.close();
+        },
       });
-      // Every error is followed by `close`.
-      socket.on('error', () => {});
-      socket.on('open', listeners.onOpen);
-      socket.on('close', listeners.onClose);
-      socket.on('message', frame => {
-        if (socket.readyState !== WebSocket.OPEN) return;
-        if (!random.nextBoolean(LOST_FRAME_RATE)) return listeners.onMessage(String(frame));
-        countFault('dropped sockets');
-        socket.terminate();
-      });
-      return {send: text => socket.send(text), close: () => socket.terminate()};
+      return socket;
     },
   };
 

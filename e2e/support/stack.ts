@@ -10,13 +10,19 @@ export interface Stack {
   previewUrl: string;
 }
 
-/** Starts the dev server on a scratch database, and a build of the preview that talks to it. */
-export async function startStack(): Promise<Stack & {stop(): Promise<void>}> {
+/**
+ * Starts the dev server on a scratch database, and a build of the preview that talks to it.
+ * `environment` overrides the server's settings.
+ */
+export async function startStack(
+  environment: Record<string, string> = {},
+): Promise<Stack & {stop(): Promise<void>}> {
   const database = await createScratchDatabase();
   const tempDirectory = await mkdtemp(join(tmpdir(), 'vanside-'));
   const server = spawnDevServer(await findFreePort(), {
     DATABASE_URL: database.url,
     MEDIA_DIR: join(tempDirectory, 'media'),
+    ...environment,
     // 19 to 21 hours ahead of the test phones, so that any use of the server's time zone shows.
     TZ: 'Pacific/Auckland',
   });

@@ -22,9 +22,12 @@ function logPageError(error: string) {
 }
 
 /** Gives a script, such as one that takes screenshots, the same phones that the tests use. */
-export async function withPreview(script: (preview: Preview) => Promise<void>) {
+export async function withPreview(
+  script: (preview: Preview) => Promise<void>,
+  environment?: Record<string, string>,
+) {
   const executablePath = findChromium();
-  const stack = await startStack();
+  const stack = await startStack(environment);
   try {
     const browser = await chromium.launch({executablePath});
     const openPhone = createPhoneOpener(browser, stack, page => onPageError(page, logPageError));

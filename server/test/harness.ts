@@ -1,7 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {routes, type PushMessage} from '@vanside/contract';
+import type {PushMessage} from '@vanside/contract';
 import {runOnce} from 'graphile-worker';
 import {afterAll, inject, vi} from 'vitest';
 import {openSession} from '../src/features/sign-in';
@@ -16,9 +16,8 @@ import {jobs, startServer} from '../src/server';
 import {createClient} from './client';
 import {createScratchDatabase} from './database';
 import {seedPerson, type PersonSeed} from './people';
-import {plainPhoto} from './pictures';
+import {createPersonClient} from './person-client';
 import {loopbackSettings} from './settings';
-import {openSocket} from './socket';
 
 /** A clock that keeps ticking from wherever a test puts it. */
 function createTestClock() {
@@ -76,17 +75,7 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
   /** A fresh sign-in. Access tokens last 15 minutes, so sign in again after moving the clock. */
   async function signIn<Person extends {id: string}>(person: Person) {
     const tokens = await openSession(db, person.id, clock.now());
-    const client = createClient(url, tokens.accessToken);
-    return {
-      ...person,
-      ...tokens,
-      ...client,
-      connect: (serverUrl = url) => openSocket(serverUrl, tokens.accessToken),
-      async uploadPhoto(content?: Buffer) {
-        const file = {name: 'photo.jpg', content: content ?? (await plainPhoto())};
-        return (await client.call(routes.uploadMedia, {file})).key;
-      },
-    };
+    return {...person, ...tokens, ...createPersonClient(url, tokens.accessToken)};
   }
 
   async function createFleet({

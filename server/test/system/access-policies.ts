@@ -1,7 +1,10 @@
-// A policy maps each actor to the expected outcome of a request about the fixture's `owner`.
-// 401: not a credential for this route. 403: wrong role or scope. 404: someone else's record.
+const OK = 'success' as const;
 
-const OK = 'success';
+/**
+ * Maps each actor to the expected outcome of a request about the fixture's `owner`.
+ * 401: not a credential for this route. 403: wrong role or scope. 404: someone else's record.
+ */
+export type Policy = Record<string, typeof OK | number>;
 
 const APP_ROUTE = {
   anonymous: 401,
@@ -43,7 +46,7 @@ export const HIDDEN_FROM_STAFF = {...HIDDEN_FROM_DISPATCH, hr: 404};
 export const FLEET_STAFF = {...OWNER_OR_STAFF, ...NO_DRIVER};
 export const FLEET_HR = {...FLEET_STAFF, ...NO_DISPATCHER};
 
-const buildUniformPolicy = outcome =>
+const buildUniformPolicy = (outcome: Policy[string]) =>
   Object.fromEntries(Object.keys(ANY_PERSON).map(actorName => [actorName, outcome]));
 
 export const PUBLIC = buildUniformPolicy(OK);

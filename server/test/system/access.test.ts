@@ -1,20 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {LINK_SCOPES, routes} from '@vanside/contract';
-import {afterAll, describe, expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {features} from '../../src/features';
-import {startTestServer} from '../harness';
 import {createLinkClient} from '../link-keys';
-import {startListener} from '../listener';
 import {openSocket} from '../socket';
 import {ANY_PERSON, HIDDEN_FROM_DISPATCH} from './access-policies';
 import {findRowsMatching} from './database-search';
-import {HR_ONLY_TEXT, OWNER_NAME, createFixture} from './fixture';
+import {HR_ONLY_TEXT} from './fixture';
+import {startFixtureServer} from './fixture-server';
 import {READ_CASES} from './read-cases';
 import {WRITE_CASES} from './write-cases';
 
-const server = await startTestServer({allowedHosts: ['127.0.0.1']});
-const webhookListener = await startListener((_request, response) => response.end());
-afterAll(webhookListener.stop);
+const server = await startFixtureServer();
 
 /** The actors that may have access to the owner's data. */
 const INSIDERS = ['owner', 'dispatcher', 'hr', 'linkKey'];
@@ -35,7 +32,7 @@ async function createOutsiders(fixture, requiredScope?) {
 }
 
 async function createScenario(route?) {
-  const fixture = await createFixture(server, webhookListener.url);
+  const fixture = await server.createFleetFixture();
   return {...fixture, ...(await createOutsiders(fixture, route?.access.scope))};
 }
 
@@ -46,7 +43,7 @@ function expectNoLeak(actorName, responseText, owner) {
     expect(responseText, actorName).not.toContain(HR_ONLY_TEXT);
   }
   if (!INSIDERS.includes(actorName)) {
-    expect(responseText, actorName).not.toMatch(new RegExp(`${owner.id}|${OWNER_NAME}`));
+    expect(responseText, actorName).not.toMatch(new RegExp(`${owner.id}|${owner.name}`));
   }
 }
 
@@ -82,7 +79,7 @@ describe.each(Object.entries(WRITE_CASES))('%s', (routeName, [policy, buildInput
   const otherNames = Object.keys(policy).filter(actorName => !permittedNames.includes(actorName));
 
   test.each(permittedNames)('succeeds for %s', async actorName => {
-    const fixture = await createFixture(server, webhookListener.url);
+    const fixture = await server.createFleetFixture();
     const response = await fixture[actorName].attempt(route, await buildInput?.(fixture));
     expect(getOutcome(response), String(response.bytes)).toBe('success');
   });

@@ -1,48 +1,48 @@
 import {randomUUID} from 'node:crypto';
-import {LINK_SCOPES, WEBHOOK_EVENT_TYPES, routes} from '@vanside/contract';
+import {WEBHOOK_EVENT_TYPES, routes, type ThreadKind} from '@vanside/contract';
 import {once} from 'es-toolkit';
 import {joinThread} from '../chat';
+import type {Client} from '../client';
 import {issueWriteUp, uploadSignature} from '../documents';
 import {buildScoreFile, importFile, previewFile} from '../imports';
 import {inspectionReport} from '../inspections';
-import {createLinkClient} from '../link-keys';
+import type {PersonClient} from '../person-client';
 import {buildEventRow} from '../safety';
 
-export const OWNER_NAME = 'Zoraida Quintanilla';
-export const OWNER_EXTERNAL_ID = 'OWNER-77';
 /** In every text that only the driver and HR may read. */
 export const HR_ONLY_TEXT = 'A confidential matter';
 export const WEEK_START = '2026-12-27';
 export const ASSIGNMENT = {routeCode: 'CX142', station: 'DWA7', shiftStart: '09:50'};
 export const METRICS = {completionPct: 98, onTimePct: 96, packagesPerStop: 2, safetyEvents: 0};
 
-/**
- * A fleet whose `owner` is the driver that every record belongs to. Each function in `records`
- * creates its record on the first call. `webhookUrl` must be a listener that the test started.
- */
-export async function createFixture(server, webhookUrl) {
-  const fleet = await server.createFleet();
-  const {dispatcher, hr} = fleet;
-  const today = fleet.today();
-  const [owner, linkKey] = await Promise.all([
-    fleet.add({
-      name: OWNER_NAME,
-      role: 'Driver',
-      externalId: OWNER_EXTERNAL_ID,
-      payrollId: 'PAY-77',
-    }),
-    createLinkClient(server, dispatcher, [...LINK_SCOPES]),
-  ]);
-  const note = `Call ${OWNER_NAME} on ${owner.phone}`;
+interface FixtureOptions {
+  /** The driver that every record belongs to. */
+  owner: PersonClient & {name: string; phone: string; externalId: string | null};
+  /** A second driver, with no route today. */
+  driver: {id: string};
+  dispatcher: Client;
+  hr: Client;
+  linkKey: Client & {id: string};
+  today: string;
+  /** The URL of a loopback listener that the caller started. */
+  webhookUrl: string;
+}
+
+export type Fixture = ReturnType<typeof createFixture>;
+
+/** One record from each feature. Each `get…` function creates its record on the first call. */
+export function createFixture(options: FixtureOptions) {
+  const {owner, dispatcher, linkKey, today, webhookUrl} = options;
+  const note = `Call ${owner.name} on ${owner.phone}`;
   const scoreFile = {
-    name: `${OWNER_NAME}.csv`,
+    name: `${owner.name}.csv`,
     ...buildScoreFile(
-      `${OWNER_EXTERNAL_ID},${WEEK_START},98,96,2,0`,
-      `${OWNER_EXTERNAL_ID},2026-12-20,98,104,2,0`,
+      `${owner.externalId},${WEEK_START},98,96,2,0`,
+      `${owner.externalId},2026-12-20,98,104,2,0`,
     ),
   };
 
-  async function createThread(kind, text) {
+  async function createThread(kind: ThreadKind, text: string) {
     const chat = await joinThread(owner, owner, kind);
     const attachmentKey = await owner.uploadPhoto();
     await chat.say(text, {attachmentKey});
@@ -84,14 +84,18 @@ export async function createFixture(server, webhookUrl) {
       }),
     ),
     getSafetyEvent: once(async () => {
-      const items = [buildEventRow({driverExternalId: OWNER_EXTERNAL_ID})];
+      const items = [buildEventRow({driverExternalId: String(owner.externalId)})];
       await linkKey.call(routes.linkSafetyEvents, {body: {items}});
-      return (await owner.call(routes.listSafetyEvents)).items[0];
+      const [event] = (await owner.call(routes.listSafetyEvents)).items;
+      if (!event) throw new Error(`Expected a safety event for driver ${owner.id}.`);
+      return event;
     }),
     getImportPreview: once(() => previewFile(dispatcher, 'scores', scoreFile)),
     getAppliedImport: once(() => importFile(dispatcher, 'scores', scoreFile)),
     getWebhook: once(() =>
-      dispatcher.call(routes.createWebhook, {body: {url: webhookUrl, events: WEBHOOK_EVENT_TYPES}}),
+      dispatcher.call(routes.createWebhook, {
+        body: {url: webhookUrl, events: [...WEBHOOK_EVENT_TYPES]},
+      }),
     ),
   };
 
@@ -101,15 +105,5 @@ export async function createFixture(server, webhookUrl) {
     for (const getRecord of Object.values(records)) await getRecord();
   }
 
-  return {
-    ...fleet,
-    ...records,
-    createAllRecords,
-    owner,
-    linkKey,
-    today,
-    note,
-    scoreFile,
-    webhookUrl,
-  };
+  return {...options, ...records, createAllRecords, note, scoreFile};
 }

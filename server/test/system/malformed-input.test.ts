@@ -2,18 +2,14 @@ import {IMPORT_KINDS, routes} from '@vanside/contract';
 import {cloneDeep, flattenObject} from 'es-toolkit';
 import {set} from 'es-toolkit/compat';
 import fc from 'fast-check';
-import {afterAll, expect, test} from 'vitest';
-import {startTestServer} from '../harness';
+import {expect, test} from 'vitest';
 import {buildWorkbook} from '../imports';
-import {startListener} from '../listener';
 import {plainPhoto} from '../pictures';
-import {createFixture} from './fixture';
+import {startFixtureServer} from './fixture-server';
 import {READ_CASES} from './read-cases';
 import {WRITE_CASES} from './write-cases';
 
-const server = await startTestServer({allowedHosts: ['127.0.0.1']});
-const webhookListener = await startListener((_request, response) => response.end());
-afterAll(webhookListener.stop);
+const server = await startFixtureServer();
 
 const RUN_OPTIONS = {seed: 2027, numRuns: Number(process.env.FUZZ_RUNS ?? 20), endOnFailure: true};
 
@@ -58,7 +54,7 @@ test.each(casesWithInput)(
   '%s gives no 5xx for a malformed field',
   async (routeName, [policy, buildInput]) => {
     const route = routes[routeName];
-    const fixture = await createFixture(server, webhookListener.url);
+    const fixture = await server.createFleetFixture();
     const actorName = ['hr', 'owner', 'linkKey'].find(name => policy[name] === 'success');
     const actor = fixture[actorName] ?? server.anonymous;
     const buildValidInput = async () => cloneDeep((await buildInput?.(fixture)) ?? {});

@@ -1,11 +1,12 @@
 import * as policy from './access-policies';
-import {WEEK_START} from './fixture';
-import {buildIdInput, buildOwnerDayInput} from './inputs';
+import {WEEK_START, type Fixture} from './fixture';
+import {buildIdInput, buildOwnerDayInput, type RouteCases} from './route-case';
 
-const buildPeriodInput = ({today}) => ({query: {from: today, to: today, allowPartial: true}});
+const buildPeriodInput = ({today}: Fixture) => ({
+  query: {from: today, to: today, allowPartial: true},
+});
 
-/** For each GET route: its access policy, and a function that builds a valid input from the fixture. */
-export const READ_CASES = {
+export const READ_CASES: RouteCases = {
   checkHealth: [policy.PUBLIC],
   getMe: [policy.ANY_PERSON],
   getToday: [policy.ANY_DRIVER],

@@ -5,45 +5,48 @@ import {unusedPhone} from '../people';
 import {plainPhoto} from '../pictures';
 import {buildEventRow, buildMp4} from '../safety';
 import * as policy from './access-policies';
-import {ASSIGNMENT, METRICS, OWNER_EXTERNAL_ID, WEEK_START} from './fixture';
-import {buildIdInput, buildOwnerDayInput} from './inputs';
+import {ASSIGNMENT, METRICS, WEEK_START, type Fixture} from './fixture';
+import {buildIdInput, buildOwnerDayInput, type RouteCases} from './route-case';
 
 const REASON = {reason: 'It was not my route.'};
 const UNKNOWN_TOKEN = {refreshToken: 'unknown'};
 
-const buildCreateInput = body => ({body: {clientId: randomUUID(), ...body}});
-const buildBatchInput = row => ({body: {items: [{...row, driverExternalId: OWNER_EXTERNAL_ID}]}});
-const buildOrderIdsInput = async ({getBagOrder}) => ({body: {ids: [(await getBagOrder()).id]}});
-const buildWebhookBody = url => ({url, events: ['call_out.made']});
+const buildCreateInput = (body: object) => ({body: {clientId: randomUUID(), ...body}});
+const buildBatchInput = ({owner}: Fixture, row: object) => ({
+  body: {items: [{...row, driverExternalId: owner.externalId}]},
+});
+const buildOrderIdsInput = async ({getBagOrder}: Fixture) => ({
+  body: {ids: [(await getBagOrder()).id]},
+});
+const buildWebhookBody = (url: string) => ({url, events: ['call_out.made']});
 
-async function buildScoreInput({owner, getAppliedImport}, body?) {
+async function buildScoreInput({owner, getAppliedImport}: Fixture, body?: object) {
   await getAppliedImport();
   return {params: {id: owner.id, weekStart: WEEK_START}, body};
 }
 
-async function buildFulfilledOrderIdsInput(fixture) {
+async function buildFulfilledOrderIdsInput(fixture: Fixture) {
   const input = await buildOrderIdsInput(fixture);
   await fixture.hr.call(routes.fulfillBagOrders, input);
   return input;
 }
 
-async function createNotification({owner, getAssignment}) {
+async function createNotification({owner, getAssignment}: Fixture) {
   await getAssignment();
   return (await owner.call(routes.listNotifications)).items[0];
 }
 
-async function createDispute({owner, getSafetyEvent}) {
+async function createDispute({owner, getSafetyEvent}: Fixture) {
   return owner.call(routes.disputeSafetyEvent, await buildIdInput(getSafetyEvent(), REASON));
 }
 
-async function createDelivery({hr, getWebhook}) {
+async function createDelivery({hr, getWebhook}: Fixture) {
   const input = await buildIdInput(getWebhook());
   await hr.call(routes.testWebhook, input);
   return (await hr.call(routes.listWebhookDeliveries, input)).items[0];
 }
 
-/** For every other route: its access policy, and a function that builds a valid input from the fixture. */
-export const WRITE_CASES = {
+export const WRITE_CASES: RouteCases = {
   requestPin: [policy.PUBLIC, () => ({body: {phone: unusedPhone()}})],
   verifyPin: [policy.UNAUTHENTICATED, () => ({body: {phone: unusedPhone(), pin: '000000'}})],
   refreshTokens: [policy.UNAUTHENTICATED, () => ({body: UNKNOWN_TOKEN})],
@@ -158,13 +161,19 @@ export const WRITE_CASES = {
   revokeLinkKey: [policy.FLEET_STAFF, ({linkKey}) => buildIdInput(linkKey)],
   linkPeople: [
     policy.ANY_KEY,
-    () => ({
-      body: {items: [{externalId: OWNER_EXTERNAL_ID, name: 'Ana Ruiz', phone: unusedPhone()}]},
+    ({owner}) => ({
+      body: {items: [{externalId: owner.externalId, name: 'Ana Ruiz', phone: unusedPhone()}]},
     }),
   ],
-  linkAssignments: [policy.ANY_KEY, ({today}) => buildBatchInput({...ASSIGNMENT, date: today})],
-  linkScores: [policy.ANY_KEY, () => buildBatchInput({...METRICS, weekStart: WEEK_START})],
-  linkSafetyEvents: [policy.ANY_KEY, () => buildBatchInput(buildEventRow())],
+  linkAssignments: [
+    policy.ANY_KEY,
+    fixture => buildBatchInput(fixture, {...ASSIGNMENT, date: fixture.today}),
+  ],
+  linkScores: [
+    policy.ANY_KEY,
+    fixture => buildBatchInput(fixture, {...METRICS, weekStart: WEEK_START}),
+  ],
+  linkSafetyEvents: [policy.ANY_KEY, fixture => buildBatchInput(fixture, buildEventRow())],
   linkSafetyVideo: [
     policy.FLEET_KEY,
     async ({getSafetyEvent}) => ({

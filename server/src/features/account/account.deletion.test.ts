@@ -1,22 +1,18 @@
 import {readdir} from 'node:fs/promises';
 import {SOCKET_SIGNED_OUT, routes} from '@vanside/contract';
-import {afterAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {issueWriteUp, signAs} from '../../../test/documents';
-import {startTestServer} from '../../../test/harness';
-import {startListener} from '../../../test/listener';
 import {buildMp4} from '../../../test/safety';
 import {findRowsMatching} from '../../../test/system/database-search';
-import {OWNER_EXTERNAL_ID, createFixture} from '../../../test/system/fixture';
-import {buildIdInput} from '../../../test/system/inputs';
+import {startFixtureServer} from '../../../test/system/fixture-server';
+import {buildIdInput} from '../../../test/system/route-case';
 import {sql} from '../../platform/db';
 
-const server = await startTestServer({allowedHosts: ['127.0.0.1']});
-const webhookListener = await startListener((_request, response) => response.end());
-afterAll(webhookListener.stop);
+const server = await startFixtureServer();
 
-const fixture = await createFixture(server, webhookListener.url);
+const fixture = await server.createFleetFixture();
 const {owner, hr, linkKey, note, today} = fixture;
-const identityPattern = [...owner.name.split(' '), owner.phone.slice(-7), OWNER_EXTERNAL_ID].join(
+const identityPattern = [...owner.name.split(' '), owner.phone.slice(-7), owner.externalId].join(
   '|',
 );
 
