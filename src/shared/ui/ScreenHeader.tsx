@@ -32,7 +32,7 @@ export function ScreenHeader({title, subtitle, actions, onBack}: ScreenHeaderPro
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" tone="onBrandMuted" numberOfLines={2} className="pb-1">
+            <Text variant="small" tone="onBrandMuted" numberOfLines={2} className="mb-1">
               {subtitle}
             </Text>
           )}
