@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Card, CardRow} from '@/components/ui/card';
 import {SectionTitle} from '@/components/ui/section-title';
 import {shadows} from '@/components/ui/theme';
+import {ListCell} from './ListCell';
 import {QueryView, type QueryState} from './QueryView';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -100,6 +101,7 @@ export function ItemList<Item>({
       data={rows}
       renderItem={({item: row}) => renderRow(row)}
       keyExtractor={row => keyOf(row.item)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<View className={header ? 'gap-3 px-5 pt-4' : 'pt-1'}>{header}</View>}
       ListEmptyComponent={
         <View className="px-5 pt-3">
