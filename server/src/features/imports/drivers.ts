@@ -1,5 +1,5 @@
 import {textField, type DriverMatch} from '@vanside/contract';
-import {phoneOf} from './cells';
+import {normalizePhone} from './cells';
 import type {Columns, FieldsOf, RowDriver} from './importer';
 import {clipped, quoted, wordsOf} from './text';
 
@@ -47,8 +47,12 @@ type Match = ({driver: RowDriver} | {problem: string}) & {matchKey?: string};
 
 const idKey = (externalId: string) => `id:${externalId.toUpperCase()}`;
 const phoneKey = (phone: string) => `phone:${phone}`;
-// "Chen, Maya" is Maya Chen.
-const nameKey = (name: string) => `name:${wordsOf(name.split(',').reverse().join(' ')).join(' ')}`;
+
+/** Ignores case, accents, punctuation, spaces and "Last, First" order. */
+function buildNameKey(name: string) {
+  const firstNameFirst = name.split(',').reverse().join(' ');
+  return `name:${wordsOf(firstNameFirst).join('')}`;
+}
 
 /** A shared route names its drivers as "A1|A2" and "Maya Chen|Theo Brandt". */
 export function sharersIn(mention: Mention): Mention[] {
@@ -92,7 +96,7 @@ export function createMatcher(drivers: KnownDriver[], matches: DriverMatch[]) {
   const withId = lookup(drivers, ({id}) => id);
   const withExternalId = lookup(drivers, ({externalId}) => externalId && idKey(externalId));
   const withPhone = lookup(drivers, ({phone}) => phone && phoneKey(phone));
-  const withName = lookup(drivers, ({name}) => nameKey(name));
+  const withName = lookup(drivers, ({name}) => buildNameKey(name));
   const matchedIds = new Map(matches.map(({key, driverId}) => [key, driverId]));
 
   return ({driverExternalId: id, driverPhone: phone, driverName: name}: Mention): Match => {
@@ -101,8 +105,8 @@ export function createMatcher(drivers: KnownDriver[], matches: DriverMatch[]) {
     const holder = holders.find(({externalId}) => externalId === id) ?? onlyOne(holders);
     if (holder) return {driver: holder};
 
-    const byPhone = phone && phoneKey(phoneOf(phone));
-    const byName = name && nameKey(name);
+    const byPhone = phone && phoneKey(normalizePhone(phone));
+    const byName = name && buildNameKey(name);
     // A name comes before a phone here, since work phones pass from driver to driver.
     const matchKey = clipped(byId || byName || byPhone || '', KEY_CHARS);
     if (!matchKey) return {problem: 'This row names no driver.'};

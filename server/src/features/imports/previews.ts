@@ -10,6 +10,7 @@ import type {Importer} from './importer';
 import {countRows} from './judging';
 import {fleetDrivers, rememberChoices, rememberedLayout, withChoices} from './memory';
 import {tableOf} from './tables';
+import {quoted} from './text';
 import {deleteUpload, type Upload} from './uploads';
 
 interface Work extends Pick<Services, 'settings' | 'log'> {
@@ -53,7 +54,10 @@ async function readUpload(
   };
 }
 
-export async function previewOf(
+const formatDuplicateNote = (header: string) =>
+  `More than one column is called ${quoted(header)}. The first is used; change that under Columns.`;
+
+export async function buildPreview(
   importer: Importer,
   upload: Upload,
   work: Work,
@@ -69,7 +73,7 @@ export async function previewOf(
     fileName: upload.fileName,
     counts: countRows(rows),
     options: {...read.options, ...options},
-    notes: [...notes, ...read.notes],
+    notes: [...notes, ...read.notes, ...table.duplicateHeaders.map(formatDuplicateNote)],
     columns: columnsIn('file', importer.columns).map(([field, {label}]) => ({
       field,
       label,

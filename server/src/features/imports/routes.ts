@@ -4,7 +4,7 @@ import {Refusal, found} from '../../platform/errors';
 import {handle} from '../../platform/http';
 import {findRecord, listProblems, listRecords} from './history';
 import type {Importer} from './importer';
-import {applyUpload, previewOf, revised} from './previews';
+import {applyUpload, buildPreview, revised} from './previews';
 import {clipped} from './text';
 import {insertUpload, lockUpload, saveChoices} from './uploads';
 
@@ -29,7 +29,7 @@ export function handlersFor(importers: Importer[]) {
         content: file.content,
         choices: body,
       };
-      const preview = await previewOf(importerOf(upload), upload, {...services, caller, now});
+      const preview = await buildPreview(importerOf(upload), upload, {...services, caller, now});
       await insertUpload(services.db, caller.fleetId, upload, now);
       return preview;
     }),
@@ -41,7 +41,7 @@ export function handlersFor(importers: Importer[]) {
         if (!stored) throw previewGone();
         const upload = await revised(importerOf(stored), stored, body, work);
         await saveChoices(tx, upload);
-        return previewOf(importerOf(upload), upload, work);
+        return buildPreview(importerOf(upload), upload, work);
       }),
     ),
 

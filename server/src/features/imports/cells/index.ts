@@ -9,10 +9,14 @@ export {dateInName} from './dates';
 export type {CellReader, FileColumn} from './reader';
 export {weekInName} from './weeks';
 
-/** E.164, taking a number with no country code to be American, as sign-in does. */
-export const phoneOf = (text: string) => parsePhoneNumberFromString(text, 'US')?.number ?? text;
+// A phone number in a numeric cell: "2065550111.0" or "2,065,550,111".
+const NUMBER_FORMATTING = /,(?=\d{3})|\.00?$/g;
 
-const phone: CellReader = () => phoneOf;
+/** Returns E.164, with US as the default country as at sign-in, or `text` if it does not parse. */
+export const normalizePhone = (text: string) =>
+  parsePhoneNumberFromString(text.replace(NUMBER_FORMATTING, ''), 'US')?.number ?? text;
+
+const phone: CellReader = () => normalizePhone;
 
 /** One of a few known words, in any case: `word({active: true, inactive: false})`. */
 function word(meanings: Record<string, unknown>): CellReader {

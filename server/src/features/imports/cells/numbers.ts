@@ -7,11 +7,12 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // A percent-formatted cell holds 0.98, or 1.04 by mistake. Nobody delivers under 2 %.
 const LARGEST_FRACTION = 2;
 
-const compact = (text: string) => text.normalize('NFKC').replaceAll(' ', '');
+/** Removes a space that groups thousands or precedes "%". Any other space makes the number invalid. */
+const normalizeNumber = (text: string) => text.normalize('NFKC').replace(/ (?=\d{3}|%)/g, '');
 const decimalOf = (digits: string) =>
   DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 
-function numberIn(column: FileColumn, text: string, digits = compact(text)): number {
+function numberIn(column: FileColumn, text: string, digits = normalizeNumber(text)): number {
   const amount = decimalOf(digits);
   if (Number.isNaN(amount)) throw cellProblem(column, text, "isn't a number");
   return amount;
@@ -21,7 +22,7 @@ function numberIn(column: FileColumn, text: string, digits = compact(text)): num
 export const smallNumber: CellReader = column => text => numberIn(column, text);
 
 export const largeNumber: CellReader = column => text => {
-  const digits = compact(text);
+  const digits = normalizeNumber(text);
   if (THOUSANDS_OR_DECIMALS.test(digits)) {
     // Semicolons come from countries that write these two marks either way round.
     if (column.separator !== ';') return numberIn(column, text, digits.replace(',', ''));
@@ -34,9 +35,11 @@ export const largeNumber: CellReader = column => text => {
 
 /** 98, "98%" and a column of percent-formatted cells, which hold 0.98, all give 98. */
 export const percent: CellReader = column => {
-  const holdsFractions = !column.texts.some(text => decimalOf(compact(text)) > LARGEST_FRACTION);
+  const holdsFractions = !column.texts.some(
+    text => decimalOf(normalizeNumber(text)) > LARGEST_FRACTION,
+  );
   return text => {
-    const digits = compact(text);
+    const digits = normalizeNumber(text);
     if (digits.endsWith('%')) return numberIn(column, text, digits.slice(0, -1));
     const amount = numberIn(column, text);
     if (amount <= 0 || amount > LARGEST_FRACTION) return amount;

@@ -22,6 +22,10 @@ const readers = new Tinypool({
   idleTimeout: 15 * MINUTE_MS,
 });
 
+// Tinypool emits 'error' when an idle child process dies, which would crash the server if
+// unhandled. The pool starts a new process for the next file.
+readers.on('error', () => undefined);
+
 const REFUSALS: Record<Flaw['flaw'], (row?: number) => Refusal> = {
   wrongType: () => wrongType("That isn't a CSV or .xlsx file. Save it as one and try again."),
   damaged: () => invalid("That file can't be read. Export it again as CSV or .xlsx.", 'file'),

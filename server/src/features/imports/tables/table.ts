@@ -15,12 +15,16 @@ export interface Table {
   headers: {name: string; example: string}[];
   /** The header of each field that the file has. */
   headerOf: Record<string, string>;
+  /** The values of headerOf that occur more than once in the header row. */
+  duplicateHeaders: string[];
   rows: {row: number; cells: Record<string, string>; isShifted: boolean}[];
 }
 
 export interface Sheet {
   separator?: string;
-  rows: unknown[][];
+  /** The rows that are searched for the header row. */
+  leadingRows: unknown[][];
+  readAllRows(): unknown[][] | Flaw;
 }
 
 export interface Flaw {
