@@ -27,8 +27,15 @@ export const metricsInWords = (metrics: PartialMetrics) =>
     return metric === 'safetyEvents' ? countOf(value, 'event') : metricInWords(metric, value);
   }).join(' · ');
 
-/** "Needs on time, packages per stop". */
-export const missingInWords = (metrics: PartialMetrics) =>
-  `Needs ${missingMetrics(metrics)
-    .map(metric => METRIC_LABELS[metric].toLowerCase())
-    .join(', ')}`;
+/** "Completion 99.8% · Safety events 1". */
+export const formatKnownMetrics = (metrics: PartialMetrics) =>
+  METRICS.flatMap(metric => {
+    const value = metrics[metric];
+    return value === null ? [] : `${METRIC_LABELS[metric]} ${metricInWords(metric, value)}`;
+  }).join(' · ');
+
+/** "Missing: on time, packages per stop". */
+export function formatMissingMetrics(metrics: PartialMetrics): string {
+  const labels = missingMetrics(metrics).map(metric => METRIC_LABELS[metric].toLowerCase());
+  return `Missing: ${labels.join(', ')}`;
+}

@@ -1,12 +1,10 @@
 import {
   METRICS,
-  addDays,
   dateInWords,
-  daysBetween,
+  formatKnownMetrics,
+  formatMissingMetrics,
   metricsInWords,
-  missingInWords,
   weekInWords,
-  weekStartOf,
   type OfferedOptions,
   type SafetySource,
 } from '@vanside/contract';
@@ -15,131 +13,130 @@ import {
   defineDriverImporter,
   needed,
   onceEach,
-  weekInName,
   type DriverFieldsOf,
   type ImportContext,
   type Verdict,
 } from '../imports';
 import {columns} from './columns';
 import {changesAnything, changesMetrics, type Figures, type ScoreChange} from './figures';
+import {createWeekResolver} from './import-weeks';
 import {saveScores} from './publishing';
 import {confirmNoEvents} from './recount';
 import {keyOf, loadWeeks} from './weeks';
 
 type Row = DriverFieldsOf<typeof columns>;
 
-/** Defects per million opportunities, which is how the retailer now gives completion. */
-const completionOf = ({completionPct, completionDpmo: dpmo}: Row) =>
-  completionPct ?? (dpmo === undefined ? undefined : Number((100 - dpmo / 10_000).toFixed(6)));
-
-/** When staff change the week, the file's latest week moves there and any others move with it. */
-function planWeeks(rows: Row[], {options, fileName = '', today}: ImportContext) {
-  const sundayOf = onceEach(weekStartOf);
-  const inFile = [
-    ...new Set(rows.flatMap(({weekStart}) => (weekStart ? sundayOf(weekStart) : []))),
-  ];
-  const latest = inFile.sort().at(-1);
-  const chosen = options.weekStart && weekStartOf(options.weekStart);
-  const shiftDays = latest && chosen ? daysBetween(latest, chosen) : 0;
-  const moved = onceEach(date => addDays(sundayOf(date), shiftDays));
-  const fallback = chosen ?? (latest ? undefined : weekInName(fileName, today));
-  return {
-    shown: chosen ?? latest ?? fallback ?? null,
-    notes:
-      inFile.length > 1
-        ? [`This file holds ${inFile.length} weeks. Changing the latest moves them all.`]
-        : [],
-    weekOf: ({weekStart}: Row) => (weekStart ? moved(weekStart) : fallback),
-    isSunday: (date: string) => sundayOf(date) === date,
-  };
+/** completionDpmo is defects per million opportunities. */
+function getCompletionPct({completionPct, completionDpmo}: Row) {
+  if (completionPct !== undefined || completionDpmo === undefined) return completionPct;
+  return Number((100 - completionDpmo / 10_000).toFixed(6));
 }
 
-/** A blank cell in a safety column is unknown. With no such column, events are counted instead. */
-function safetySourceOf(
+/** A blank safetyEvents cell is unknown. Without the column, safetyEvents is counted from events. */
+function getSafetySource(
   row: Row,
-  stored: Figures | undefined,
+  storedScore: Figures | undefined,
   context: ImportContext,
 ): SafetySource | undefined {
   if (row.safetyEvents !== undefined) return 'imported';
-  return context.hasColumn('safetyEvents') || stored?.safetySource ? undefined : 'counted';
+  return context.hasColumn('safetyEvents') || storedScore?.safetySource ? undefined : 'counted';
 }
 
-function outcomeOf(change: ScoreChange): Pick<Verdict<never>, 'status' | 'detail'> {
+function describeChange(
+  change: ScoreChange,
+): Pick<Verdict<never>, 'status' | 'summary' | 'detail'> {
   const {before, after} = change;
-  if (after.overall === null) return {status: 'incomplete', detail: missingInWords(after)};
-  if (before?.overall == null) return {status: 'new'};
-  if (!changesMetrics(change)) return {status: 'unchanged'};
-  return {status: 'changed', detail: `Was ${before.overall}: ${metricsInWords(before)}`};
+  if (after.overall === null) {
+    return {
+      status: 'incomplete',
+      summary: formatKnownMetrics(after),
+      detail: formatMissingMetrics(after),
+    };
+  }
+  const summary = metricsInWords(after);
+  if (before?.overall == null) return {status: 'new', summary};
+  if (!changesMetrics(change)) return {status: 'unchanged', summary};
+  return {status: 'changed', summary, detail: `Was ${before.overall}: ${metricsInWords(before)}`};
 }
 
 export const scoreImporter = defineDriverImporter({
   kind: 'scores',
   columns,
   async prepare(rows, context) {
-    const {
+    const {db, now, today, fileName} = context;
+    const {fleetId} = context.caller;
+    const {noEvents = false} = context.options;
+
+    const {latestWeek, weekCount, resolveWeek, isSunday} = createWeekResolver(rows, context);
+    const weekStarts = [...new Set(rows.flatMap(row => resolveWeek(row) ?? []))];
+    const weeks = await loadWeeks(
       db,
-      caller: {fleetId},
-      now,
-      today,
-      fileName,
-      options: {noEvents = false},
-    } = context;
-    const {shown, notes, weekOf, isSunday} = planWeeks(rows, context);
-    const weekStarts = [...new Set(rows.flatMap(row => weekOf(row) ?? []))].filter(
-      week => week <= today,
+      fleetId,
+      weekStarts.filter(week => week <= today),
     );
-    const weeks = await loadWeeks(db, fleetId, weekStarts);
-    const uncountable = new Set<string>();
-    const lacksMetrics =
+    const weeksWithoutEvents = new Set<string>();
+    const lacksMetricColumns =
       fileName !== undefined && ![...METRICS, 'completionDpmo'].some(context.hasColumn);
-    const groupOf = onceEach(weekStart => weekInWords(weekStart, today));
-    // With no row matched yet, the file's week is unknown but not missing.
-    const options: OfferedOptions = rows.length > 0 ? {weekStart: shown} : {};
+    const formatWeek = onceEach(weekStart => weekInWords(weekStart, today));
+    // `rows` holds only matched rows. When it is empty, the file may still have a week column.
+    const options: OfferedOptions = rows.length > 0 ? {weekStart: latestWeek} : {};
+
+    function getWarnings({driver, weekStart}: Row) {
+      const warnings = [];
+      if (!driver.active) warnings.push("Inactive, so they won't see it.");
+      if (weekStart && !isSunday(weekStart)) {
+        warnings.push(
+          `${dateInWords(weekStart)} isn't a Sunday, so this is the week that holds it.`,
+        );
+      }
+      return warnings;
+    }
 
     return {
       options,
-      notes,
+      notes:
+        weekCount > 1
+          ? [`This file holds ${weekCount} weeks. Changing the latest moves them all.`]
+          : [],
 
       judge(row): Verdict<ScoreChange> {
-        if (lacksMetrics) throw new RowProblem('No column holds any of the four metrics.');
-        const weekStart = needed(weekOf(row), 'This row names no week.');
-        if (weekStart > today)
+        if (lacksMetricColumns) throw new RowProblem('No column holds any of the four metrics.');
+        const weekStart = needed(resolveWeek(row), 'This row names no week.');
+        if (weekStart > today) {
           throw new RowProblem(
             `The week of ${dateInWords(weekStart, 'MMM D, YYYY')} hasn't begun.`,
           );
+        }
 
-        const week = {driverId: row.driver.id, weekStart};
-        const safetySource = safetySourceOf(row, weeks.storedFor(week), context);
+        const scoreKey = {driverId: row.driver.id, weekStart};
+        const safetySource = getSafetySource(row, weeks.storedFor(scoreKey), context);
         const change = weeks.changeBy(
-          {...row, ...week, completionPct: completionOf(row), safetySource},
+          {...row, ...scoreKey, completionPct: getCompletionPct(row), safetySource},
           {noEvents},
         );
         if (change.after.safetySource === 'counted' && !weeks.isCountable(weekStart)) {
-          uncountable.add(weekStart);
+          weeksWithoutEvents.add(weekStart);
           options.noEvents = noEvents;
         }
 
-        const warnings = [];
-        if (!row.driver.active) warnings.push("Inactive, so they won't see it.");
-        if (row.weekStart && !isSunday(row.weekStart)) {
-          warnings.push(
-            `${dateInWords(row.weekStart)} isn't a Sunday, so this is the week that holds it.`,
-          );
-        }
         return {
-          ...outcomeOf(change),
-          key: keyOf(week),
+          ...describeChange(change),
+          key: keyOf(scoreKey),
           values: change.after,
-          summary: metricsInWords(change.after),
-          group: groupOf(weekStart),
-          warnings,
+          group: formatWeek(weekStart),
+          warnings: getWarnings(row),
           write: changesAnything(change) ? change : undefined,
         };
       },
 
       async write(changes: ScoreChange[]) {
-        const alreadyTold = await saveScores(db, changes, {fleetId, now});
-        if (noEvents) await confirmNoEvents(db, [...uncountable], {fleetId, now, alreadyTold});
+        const notifiedDriverIds = await saveScores(db, changes, {fleetId, now});
+        if (!noEvents) return;
+        await confirmNoEvents(db, [...weeksWithoutEvents], {
+          fleetId,
+          now,
+          alreadyTold: notifiedDriverIds,
+        });
       },
     };
   },

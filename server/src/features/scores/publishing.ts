@@ -3,26 +3,25 @@ import {sql, type Db} from '../../platform/db';
 import {announceChange, staffAnd} from '../../platform/live';
 import {notify} from '../notifications';
 import {changesMetrics, type ScoreChange} from './figures';
-import {keyOf} from './weeks';
 
-export interface Occasion {
+export interface ScoreWriteContext {
   fleetId: string;
   now: Date;
   /** Drivers whom the same transaction has notified, so that they get one notification in all. */
   alreadyTold?: string[];
 }
 
-function writeScores(tx: Db, changes: ScoreChange[], {fleetId, now}: Occasion) {
+function upsertScores(tx: Db, changes: ScoreChange[], {fleetId, now}: ScoreWriteContext) {
   const rows = changes.map(change => ({
     ...change.after,
     revisedFrom: changesMetrics(change) ? change.before?.overall : null,
   }));
-  return tx.all<{id: string; driverId: string; weekStart: string; active: boolean}>(sql`
+  return tx.run(sql`
     insert into weekly_scores as stored (
       driver_id, week_start, completion_pct, on_time_pct, packages_per_stop, safety_events,
       safety_source, overall, tier, revised_from, revised_at, fleet_id)
     select *, case when "revisedFrom" is not null then ${now}::timestamptz end, ${fleetId}
-    from json_to_recordset(${JSON.stringify(rows)}) as given(
+    from json_to_recordset(${JSON.stringify(rows)}) as input(
       "driverId" uuid, "weekStart" date, "completionPct" numeric, "onTimePct" numeric,
       "packagesPerStop" numeric, "safetyEvents" integer, "safetySource" text, overall integer,
       tier text, "revisedFrom" integer)
@@ -31,50 +30,52 @@ function writeScores(tx: Db, changes: ScoreChange[], {fleetId, now}: Occasion) {
       packages_per_stop = excluded.packages_per_stop, safety_events = excluded.safety_events,
       safety_source = excluded.safety_source, overall = excluded.overall, tier = excluded.tier,
       revised_from = coalesce(excluded.revised_from, stored.revised_from),
-      revised_at = coalesce(excluded.revised_at, stored.revised_at)
-    returning id, driver_id, week_start, (select active from people where people.id = driver_id)`);
+      revised_at = coalesce(excluded.revised_at, stored.revised_at)`);
 }
 
-const isNews = ({before, after}: ScoreChange) =>
+const hasNewOverall = ({before, after}: ScoreChange) =>
   after.overall !== null && after.overall !== before?.overall;
 
-/** Each driver's latest week whose overall score is new or different. */
-function headlines(changes: ScoreChange[]): Map<string, ScoreChange> {
-  const latest = new Map<string, ScoreChange>();
-  for (const change of changes.filter(isNews)) {
+/** For each driver, the change of the latest week whose overall score is new or different. */
+function selectLatestChanges(changes: ScoreChange[]): ScoreChange[] {
+  const changeByDriverId = new Map<string, ScoreChange>();
+  for (const change of changes.filter(hasNewOverall)) {
     const {driverId, weekStart} = change.after;
-    if (weekStart > (latest.get(driverId)?.after.weekStart ?? '')) latest.set(driverId, change);
+    const latestWeek = changeByDriverId.get(driverId)?.after.weekStart ?? '';
+    if (weekStart > latestWeek) changeByDriverId.set(driverId, change);
   }
-  return latest;
+  return [...changeByDriverId.values()];
 }
 
-// The score itself stays off the lock screen.
-const noticeOf = ({before, after}: ScoreChange, scoreId: string) =>
+// The text omits the score because it is displayed on the lock screen.
+const buildNotification = ({before, after}: ScoreChange) =>
   ({
     personId: after.driverId,
     kind: 'score',
     title: before?.overall == null ? 'Your weekly score is in' : 'Your score was revised',
     body: `See how the week of ${dateInWords(after.weekStart)} went.`,
     subject: 'score',
-    subjectId: scoreId,
+    subjectId: after.weekStart,
   }) as const;
 
-/** Stores the changes and tells each driver once. Answers whom it told. */
-export async function saveScores(tx: Db, changes: ScoreChange[], occasion: Occasion) {
+/** Stores `changes` and notifies each active driver once. Returns the notified drivers' ids. */
+export async function saveScores(tx: Db, changes: ScoreChange[], context: ScoreWriteContext) {
   if (changes.length === 0) return [];
-  const written = await writeScores(tx, changes, occasion);
+  const {fleetId, now} = context;
+  await upsertScores(tx, changes, context);
 
-  const news = headlines(changes);
-  occasion.alreadyTold?.forEach(driverId => news.delete(driverId));
-  const notices = written.flatMap(score => {
-    const change = news.get(score.driverId);
-    return score.active && change && keyOf(change.after) === keyOf(score)
-      ? noticeOf(change, score.id)
-      : [];
-  });
-  await notify(tx, notices, occasion.now);
+  const driverIds = [...new Set(changes.map(({after}) => after.driverId))];
+  const inactiveDrivers = await tx.all<{id: string}>(sql`
+    select id from people where fleet_id = ${fleetId} and not active`);
+  const skippedIds = new Set([
+    ...(context.alreadyTold ?? []),
+    ...inactiveDrivers.map(({id}) => id),
+  ]);
+  const notifications = selectLatestChanges(changes)
+    .filter(({after}) => !skippedIds.has(after.driverId))
+    .map(buildNotification);
+  await notify(tx, notifications, now);
 
-  const driverIds = new Set(written.map(({driverId}) => driverId));
-  announceChange(tx, staffAnd(occasion.fleetId, [...driverIds]), 'scores');
-  return notices.map(({personId}) => personId);
+  announceChange(tx, staffAnd(fleetId, driverIds), 'scores');
+  return notifications.map(({personId}) => personId);
 }

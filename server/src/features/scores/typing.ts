@@ -2,7 +2,7 @@ import type {SafetySource, TypedScore} from '@vanside/contract';
 import type {Db} from '../../platform/db';
 import {invalid} from '../../platform/errors';
 import {changesAnything, type Figures} from './figures';
-import {saveScores, type Occasion} from './publishing';
+import {saveScores, type ScoreWriteContext} from './publishing';
 import {lockScores} from './recount';
 import {loadWeeks} from './weeks';
 
@@ -16,14 +16,14 @@ function safetySourceOf({safetyEvents}: TypedScore, stored?: Figures): SafetySou
 export async function typeScore(
   tx: Db,
   typed: TypedScore & Pick<Figures, 'driverId' | 'weekStart'>,
-  occasion: Occasion,
+  context: ScoreWriteContext,
 ): Promise<void> {
-  await lockScores(tx, occasion.fleetId);
-  const weeks = await loadWeeks(tx, occasion.fleetId, [typed.weekStart]);
+  await lockScores(tx, context.fleetId);
+  const weeks = await loadWeeks(tx, context.fleetId, [typed.weekStart]);
   const safetySource = safetySourceOf(typed, weeks.storedFor(typed));
   const change = weeks.changeBy({...typed, safetySource});
   if (change.before?.overall != null && change.after.overall === null) {
     throw invalid('That week has no safety events to count. Type the number.', 'safetyEvents');
   }
-  await saveScores(tx, [change].filter(changesAnything), occasion);
+  await saveScores(tx, [change].filter(changesAnything), context);
 }

@@ -1,4 +1,4 @@
-import {addDays, type ImportOptions, type OfferedOptions} from '@vanside/contract';
+import {SEVERITIES, addDays, type ImportOptions, type OfferedOptions} from '@vanside/contract';
 import {Button} from '@/components/ui/button';
 import {Sheet} from '@/components/ui/sheet';
 import {useToday} from '@/shared/lib';
@@ -7,7 +7,7 @@ import {ChoiceField, NumberField, TextField} from '@/shared/ui/fields';
 import {OPTION_LABELS, type OptionName} from '../model/optionLabels';
 import {useOptionForm} from '../model/useOptionForm';
 
-const SEVERITY_CHOICES = (['Low', 'Medium', 'High'] as const).map(value => ({value, label: value}));
+const SEVERITY_CHOICES = SEVERITIES.map(value => ({value, label: value}));
 const DATE_ORDER_CHOICES = [
   {value: 'month-first', label: 'March 4'},
   {value: 'day-first', label: 'April 3'},

@@ -32,6 +32,7 @@ export function PreviewHeader({preview, state, onRevise}: PreviewHeaderProps) {
           ({name, icon, valueLabel}) =>
             valueLabel !== null && (
               <Chip
+                outlined
                 key={name}
                 icon={icon}
                 label={valueLabel}
@@ -39,7 +40,7 @@ export function PreviewHeader({preview, state, onRevise}: PreviewHeaderProps) {
               />
             ),
         )}
-        <Chip icon={Columns3} label="Columns" onPress={openColumns} />
+        <Chip outlined icon={Columns3} label="Columns" onPress={openColumns} />
       </ChipRow>
       {missingOption && (
         <Banner tone="caution" icon={missingOption.icon} message={missingOption.explanation} />

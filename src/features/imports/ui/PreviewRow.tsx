@@ -26,7 +26,9 @@ export function PreviewRow({row, onMatch}: PreviewRowProps) {
       subtitle={summary}
       trailing={typeof values.overall === 'number' && <ScoreBadge overall={values.overall} />}
       onPress={matchDriver}>
-      <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption" tone={row.status === 'incomplete' ? 'caution' : 'muted'}>
+        {captionParts.filter(Boolean).join(' · ')}
+      </Text>
       {warnings?.map(warning => (
         <View key={warning} className="mt-1 flex-row items-center gap-1.5">
           <Icon as={TriangleAlert} size={14} tone="caution" />

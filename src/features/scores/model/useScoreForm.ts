@@ -3,7 +3,7 @@ import {
   METRICS,
   hasAllMetrics,
   isPublished,
-  missingInWords,
+  formatMissingMetrics,
   overallOf,
   routes,
   tierOf,
@@ -42,7 +42,7 @@ function formatSubmitLabel(metrics: PartialMetrics): string {
 const formatSaveResult = (entry: ScoreEntry) =>
   isPublished(entry)
     ? `Published: ${entry.overall}, ${entry.tier}`
-    : `Saved. ${missingInWords(entry)}.`;
+    : `Saved. ${formatMissingMetrics(entry)}.`;
 
 export function useScoreForm(target: ScoreFormTarget, onClose: () => void) {
   const {driverId, name, weekStart, score} = target;

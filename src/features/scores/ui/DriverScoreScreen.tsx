@@ -7,7 +7,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useDriverScore} from '../model/useDriverScore';
 import {ScoreFormSheet} from './ScoreFormSheet';
-import {WeekArrows} from './WeekArrows';
+import {WeekPager} from './WeekPager';
 import {WeekReport, WeekReportSkeleton} from './WeekReport';
 
 export function DriverScoreScreen({driverId, weekStart}: ScreenParams['DriverScore']) {
@@ -17,9 +17,8 @@ export function DriverScoreScreen({driverId, weekStart}: ScreenParams['DriverSco
 
   return (
     <Screen
-      title={driverName ?? 'Score'}
-      subtitle={report?.title}
-      actions={report && <WeekArrows pager={report} variant="header" />}
+      title="Scores"
+      subtitle={driverName}
       onRefresh={query.refetch}
       footer={
         query.data && (
@@ -34,7 +33,10 @@ export function DriverScoreScreen({driverId, weekStart}: ScreenParams['DriverSco
       <QueryView query={query} skeleton={<WeekReportSkeleton />}>
         {() =>
           report ? (
-            <WeekReport report={report} onOpenSafetyEvents={openSafetyEvents} />
+            <>
+              <WeekPager pager={report} />
+              <WeekReport report={report} onOpenSafetyEvents={openSafetyEvents} />
+            </>
           ) : (
             <EmptyState
               icon={Gauge}

@@ -1,4 +1,4 @@
-import {metricsInWords, missingInWords} from '@vanside/contract';
+import {metricsInWords, formatMissingMetrics} from '@vanside/contract';
 import {Avatar} from '@/components/ui/avatar';
 import {Badge} from '@/components/ui/badge';
 import {ListRow} from '@/components/ui/list-row';
@@ -13,7 +13,7 @@ export function DriverWeekRow({row, onPress}: {row: WeekTableRow; onPress: () =>
     return (
       <ListRow
         {...rowProps}
-        subtitle={score ? missingInWords(score) : 'Nothing for this week'}
+        subtitle={score ? formatMissingMetrics(score) : 'Nothing for this week'}
         trailing={<Badge tone="action" label="Type in" />}
       />
     );

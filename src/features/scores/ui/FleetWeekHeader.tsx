@@ -1,33 +1,21 @@
 import {Banner} from '@/components/ui/banner';
 import {SearchInput} from '@/components/ui/search-input';
 import {StatRow} from '@/components/ui/stat-row';
-import {Text} from '@/components/ui/text';
 import {TIER_TONES} from '@/entities/score';
 import type {FleetWeekState} from '../model/useFleetWeek';
-import {WeekArrows} from './WeekArrows';
+import {WeekPager} from './WeekPager';
 
 export function FleetWeekHeader({state}: {state: FleetWeekState}) {
   const {pager, tierCounts, tierFilter, toggleTierFilter, confirmNoEvents} = state;
   return (
     <>
-      {pager && (
-        <WeekArrows pager={pager} variant="tinted">
-          <Text
-            variant="button"
-            tone="ink"
-            role="heading"
-            aria-level={2}
-            className="flex-1 text-center">
-            {pager.title}
-          </Text>
-        </WeekArrows>
-      )}
+      {pager && <WeekPager pager={pager} />}
       {tierCounts && (
         <StatRow
           stats={tierCounts.map(({tier, count}) => ({
             label: tier,
             value: count,
-            tone: TIER_TONES[tier],
+            tone: count > 0 ? TIER_TONES[tier] : 'muted',
             selected: tier === tierFilter,
             onPress: () => toggleTierFilter(tier),
           }))}

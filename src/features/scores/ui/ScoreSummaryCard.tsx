@@ -1,4 +1,4 @@
-import {isPublished, missingInWords, type ScoreEntry} from '@vanside/contract';
+import {isPublished, formatMissingMetrics, type ScoreEntry} from '@vanside/contract';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Card} from '@/components/ui/card';
@@ -15,7 +15,8 @@ const MIN_TEXT_WIDTH = 120;
 
 function getSummaryText(entry: ScoreEntry | undefined) {
   if (!entry) return {title: 'No score this week', detail: 'Nothing has been published for it.'};
-  if (!isPublished(entry)) return {title: 'Not published yet', detail: `${missingInWords(entry)}.`};
+  if (!isPublished(entry))
+    return {title: 'Not published yet', detail: `${formatMissingMetrics(entry)}.`};
   return {title: formatTierDistance(entry.overall), detail: formatAdvice(entry)};
 }
 

@@ -4,9 +4,14 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '@/components/ui/icon-button';
 
+/** An undefined callback disables its arrow. */
+export interface WeekNavigation {
+  selectPreviousWeek?: () => void;
+  selectNextWeek?: () => void;
+}
+
 interface WeekArrowsProps {
-  /** An undefined callback disables its arrow. */
-  pager: {selectPreviousWeek?: () => void; selectNextWeek?: () => void};
+  pager: WeekNavigation;
   variant: 'header' | 'tinted';
   /** Rendered between the arrows. */
   children?: ReactNode;

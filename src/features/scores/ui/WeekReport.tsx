@@ -21,7 +21,7 @@ export function WeekReport({report, onOpenSafetyEvents}: WeekReportProps) {
     <>
       <ScoreSummaryCard report={report} />
       <MetricTiles metrics={entry} onOpenSafetyEvents={() => onOpenSafetyEvents(weekStart)} />
-      <Card className="gap-2">
+      <Card className="gap-0">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="strong" role="heading" aria-level={2}>
             12-week trend
