@@ -1,4 +1,4 @@
-import {routes} from '@vanside/contract';
+import {dateInWords, routes} from '@vanside/contract';
 import {expect, test} from './support';
 import {getFleetDate} from './support/fleet-date';
 import {selectDate} from './support/select-date';
@@ -27,6 +27,7 @@ test('acceptance check 8: reversed dates are rejected, and an approval reaches t
   await hrPhone.field('Comment').fill('Enjoy it.');
   await hrPhone.button('Approve time off').click();
 
+  await driverPhone.expectNotification('HR answered your request');
   await expect(driverPhone.text('Approved')).toBeVisible();
   await expect(driverPhone.text('Enjoy it.')).toBeVisible();
 });
@@ -45,6 +46,24 @@ test('a call-out for tomorrow takes four taps from Home, plus the reason', async
   await expect(phone.button(/^Call-out Tomorrow Pending/)).toBeVisible();
   const {items} = await fleet.hr.call(routes.listApprovals);
   expect(items).toMatchObject([{type: 'CallOut', startDate: getFleetDate(1)}]);
+});
+
+test('dates do not shift between a phone in Los Angeles and a server in Auckland', async ({
+  fleet,
+  openPhone,
+}) => {
+  const date = getFleetDate(10);
+  const phone = await openPhone(fleet.driver);
+  await phone.button('Requests').click();
+  await phone.button('New request').click();
+  await selectDate(phone, 'Start date', date);
+  await selectDate(phone, 'End date', date);
+  await phone.field('Reason').fill('A dentist appointment.');
+  await phone.button('Send request').click();
+
+  await expect(phone.text(`${dateInWords(date)} · 1 day`)).toBeVisible();
+  const {items} = await fleet.driver.call(routes.listRequests);
+  expect(items).toMatchObject([{startDate: date, endDate: date}]);
 });
 
 test('a second reviewer is told who decided', async ({server, openPhone}) => {
