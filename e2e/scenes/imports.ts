@@ -78,6 +78,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'discard-confirmation',
+    role: 'Dispatcher',
+    async navigate(phone, server) {
+      await openPreview(phone, server);
+      await phone.button(/J\. Weiss/).click();
+      await phone.getByRole('radio', {name: /Ana Ruiz/}).click();
+      await phone.button('Publish 5, leave out 1').waitFor();
+      await phone.button('Back').click();
+      await phone.button('Stay').waitFor();
+    },
+  },
+  {
     name: 'week-picker',
     role: 'Dispatcher',
     async navigate(phone, server) {

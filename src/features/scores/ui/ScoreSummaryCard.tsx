@@ -27,7 +27,7 @@ export function ScoreSummaryCard({report: {entry, delta, isLatestWeek}}: {report
   const {textScale} = useTheme();
   const {title, detail} = getSummaryText(entry);
   return (
-    <Card className="pb-2.5">
+    <Card className="pb-2">
       <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
         <ScoreRing overall={entry?.overall ?? undefined} />
         <View className="shrink grow gap-2" style={{flexBasis: MIN_TEXT_WIDTH * textScale}}>
@@ -38,7 +38,7 @@ export function ScoreSummaryCard({report: {entry, delta, isLatestWeek}}: {report
           </View>
         </View>
       </View>
-      <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-2 border-t border-line pt-2.5">
+      <View className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-2 border-t border-line pt-2">
         {entry?.tier ? (
           <ScoreDelta delta={delta} isLatestWeek={isLatestWeek} />
         ) : (

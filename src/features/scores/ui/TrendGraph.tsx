@@ -8,7 +8,7 @@ import {formatTrendSummary, type TrendWeek} from '../model/trend';
 import {plotTrend, type TrendPoint} from '../model/trendPlot';
 import {TrendCanvas} from './TrendCanvas';
 
-const HEIGHT = 140;
+const HEIGHT = 136;
 // paddingTop fits the value label above a score of 100.
 const PADDING = {paddingTop: 30, paddingBottom: 8};
 
