@@ -30,16 +30,18 @@ export function useNewRequest(fixedType?: RequestType) {
     resolver: yupResolver(newRequestOn(today)),
     defaultValues: {type: initialType, ...getDefaultDates(initialType, today), reason: ''},
   });
-  const {control, trigger} = form;
+  const {control, trigger, clearErrors} = form;
   const {clientId, clearDraft} = useFormDraft(form, `request/${fixedType ?? 'any'}`);
   const type: RequestType = useWatch({control, name: 'type'});
   const startDate = useWatch({control, name: 'startDate'});
   const endDate = useWatch({control, name: 'endDate'});
 
-  // The rule spans both dates, but react-hook-form revalidates only the field that changed.
   useEffect(() => {
+    // An overlap error from the server refers to the previous dates.
+    clearErrors('root');
+    // The range rule spans both dates, but react-hook-form revalidates only the changed field.
     if (startDate && endDate) void trigger(['startDate', 'endDate']);
-  }, [startDate, endDate, trigger]);
+  }, [startDate, endDate, clearErrors, trigger]);
 
   const mutation = useWrite(routes.createRequest, {
     onSuccess(request) {

@@ -18,6 +18,9 @@ import {DriverRequestRow, ReviewerRequestRow} from './RequestRows';
 const DATE_FORMAT = 'ddd, MMM D, YYYY';
 
 function DateRange({startDate, endDate}: {startDate: string; endDate: string}) {
+  if (startDate === endDate) {
+    return <Fact label="Day off" value={dateInWords(startDate, DATE_FORMAT)} />;
+  }
   return (
     <View className="flex-row flex-wrap gap-x-6 gap-y-2">
       <Fact label="First day off" value={dateInWords(startDate, DATE_FORMAT)} className="grow" />
