@@ -2,7 +2,7 @@ import {limits, type ClientFrames, type ServerFrame} from '@vanside/contract';
 import type {Caller} from '../caller';
 import {asRefusal, invalid, tooLarge} from '../errors';
 import type {Services} from '../services';
-import {write, type Connection} from './hub';
+import {writeFrame, type Connection} from './hub';
 
 export interface FrameCall {
   /** As it arrived: the handler validates it. */
@@ -36,9 +36,10 @@ export function createFrameReader(featureHandlers: FrameHandlers, services: Serv
     Object.entries({ping: answerPing, ...featureHandlers}),
   );
 
-  async function dispatch({caller, socket}: Connection, bytes: Buffer) {
+  async function dispatchFrame(connection: Connection, bytes: Buffer) {
+    const {caller, socket} = connection;
     if (socket.readyState !== socket.OPEN) return;
-    const reply = (frame: ServerFrame) => write(socket, JSON.stringify(frame));
+    const reply = (frame: ServerFrame) => writeFrame(connection, JSON.stringify(frame));
     try {
       const {type, data} = parseFrame(bytes);
       const handler = handlers.get(type);
@@ -60,7 +61,7 @@ export function createFrameReader(featureHandlers: FrameHandlers, services: Serv
 
     async function drain() {
       for (let next = waiting[0]; next; next = waiting[0]) {
-        await dispatch(connection, next);
+        await dispatchFrame(connection, next);
         waiting.shift();
       }
       if (socket.isPaused) socket.resume();

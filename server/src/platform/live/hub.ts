@@ -1,3 +1,4 @@
+import type {Duplex} from 'node:stream';
 import {MEGABYTE, SOCKET_SIGNED_OUT, type Role} from '@vanside/contract';
 import type {WebSocket} from 'ws';
 import type {Caller} from '../caller';
@@ -6,17 +7,22 @@ import type {Audience, LiveEvent} from './events';
 export interface Connection {
   caller: Caller;
   socket: WebSocket;
+  /** The TCP stream under `socket`. */
+  stream: Duplex;
 }
 
-const MOST_UNSENT_BYTES = 4 * MEGABYTE;
+const MAX_BUFFERED_BYTES = 4 * MEGABYTE;
 
 const roleAddress = (fleetId: string, role: Role) => `${fleetId} ${role}`;
 const addressesOf = ({personId, fleetId, role}: Caller) => [personId, roleAddress(fleetId, role)];
 
-export function write(socket: WebSocket, text: string): void {
-  // A phone that has stopped reading catches up over REST when it comes back.
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-  else socket.send(text);
+export function writeFrame({socket, stream}: Connection, text: string): void {
+  // A client that has stopped reading catches up over REST after it reconnects.
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+  // Corking batches the frames of one event loop iteration into one system call.
+  stream.cork();
+  socket.send(text);
+  setImmediate(() => stream.uncork());
 }
 
 export const closeAsSignedOut = (socket: WebSocket) =>
@@ -48,7 +54,7 @@ export class Hub {
       const recipients = this.reach(event.audience);
       if (recipients.size === 0) return;
       const text = JSON.stringify(event.frame);
-      recipients.forEach(({socket}) => write(socket, text));
+      recipients.forEach(connection => writeFrame(connection, text));
       return;
     }
     this.byAddress.get(event.personId)?.forEach(({caller, socket}) => {

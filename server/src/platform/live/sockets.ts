@@ -2,12 +2,12 @@ import {STATUS_CODES, type IncomingMessage, type Server} from 'node:http';
 import type {Duplex} from 'node:stream';
 import {SOCKET_PATH, limits, type ServerFrame} from '@vanside/contract';
 import {WebSocketServer, type WebSocket} from 'ws';
-import {bearerToken, type Caller, type Gatekeeper} from '../caller';
+import {bearerToken, type Gatekeeper} from '../caller';
 import {asRefusal, notFound, notSignedIn, type Refusal} from '../errors';
 import {createEncryptionCheck} from '../http/encryption';
 import type {Services} from '../services';
 import {createFrameReader, type FrameHandlers} from './frames';
-import {closeAsSignedOut, write, type Hub} from './hub';
+import {closeAsSignedOut, writeFrame, type Connection, type Hub} from './hub';
 
 const HEARTBEAT_MS = 30_000;
 const RESTARTING = 1012;
@@ -40,37 +40,39 @@ export function acceptSockets({server, hub, gatekeeper, frames, services}: Socke
   const assertEncrypted = createEncryptionCheck(services.settings.trustedProxies);
   const unanswered = new WeakSet<WebSocket>();
 
-  function sendReady(socket: WebSocket) {
+  function sendReady(connection: Connection) {
     const frame: ServerFrame = {type: 'ready', data: {now: services.clock().toISOString()}};
-    write(socket, JSON.stringify(frame));
+    writeFrame(connection, JSON.stringify(frame));
   }
 
-  function subscribe(socket: WebSocket, caller: Caller, token: string) {
-    const connection = {caller, socket};
+  function subscribeConnection(connection: Connection, token: string) {
+    const {socket} = connection;
     hub.add(connection);
     readFrames(connection);
     socket.on('error', ignore);
     socket.on('pong', () => unanswered.delete(socket));
     socket.on('close', () => hub.remove(connection));
-    // A sign-in that ended during the handshake was announced before this socket could hear it.
+    // A session that ended during the handshake was announced before this socket subscribed.
     gatekeeper.person(token).then(
-      stillSignedIn => (stillSignedIn ? sendReady(socket) : socket.terminate()),
+      stillSignedIn => (stillSignedIn ? sendReady(connection) : socket.terminate()),
       () => socket.terminate(),
     );
   }
 
-  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer) {
+  async function upgradeRequest(request: IncomingMessage, stream: Duplex, head: Buffer) {
     assertEncrypted(request);
     if (request.url?.split('?')[0] !== SOCKET_PATH) throw notFound('address');
     const token = bearerToken(request.headers.authorization);
     const caller = token && (await gatekeeper.person(token));
     if (!caller) throw notSignedIn();
-    upgrader.handleUpgrade(request, stream, head, socket => subscribe(socket, caller, token));
+    upgrader.handleUpgrade(request, stream, head, socket =>
+      subscribeConnection({caller, socket, stream}, token),
+    );
   }
 
   server.on('upgrade', (request, stream, head) => {
     stream.on('error', ignore);
-    upgrade(request, stream, head).catch((error: unknown) =>
+    upgradeRequest(request, stream, head).catch((error: unknown) =>
       refuseUpgrade(stream, asRefusal(error)),
     );
   });
@@ -99,11 +101,7 @@ export function acceptSockets({server, hub, gatekeeper, frames, services}: Socke
 
   return {
     /** After a break in the relay: has every app that is still signed in catch up. */
-    resubscribe: () =>
-      closeEnded().then(
-        () => hub.connections.forEach(({socket}) => sendReady(socket)),
-        terminateAll,
-      ),
+    resubscribe: () => closeEnded().then(() => hub.connections.forEach(sendReady), terminateAll),
     close() {
       clearInterval(heartbeat);
       upgrader.close();
