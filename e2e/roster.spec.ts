@@ -33,6 +33,15 @@ test('acceptance check 2: a driver whom a dispatcher added signs in and has no r
   await expect(driver.text('No route assigned yet')).toBeVisible();
 });
 
+test('the Assign form asks for a missing shift start', async ({fleet, openPhone}) => {
+  const dispatcher = await openPhone(fleet.dispatcher);
+  await dispatcher.button('Assign a route to Maya Torres').click();
+
+  await dispatcher.button('Assign route').click();
+
+  await expect(dispatcher.text('Choose when the shift starts.')).toBeVisible();
+});
+
 test('Roster shows a route as not seen until the driver opens Home', async ({fleet, openPhone}) => {
   await assignRoute(fleet);
   const dispatcher = await openPhone(fleet.dispatcher);
