@@ -38,7 +38,7 @@ export function SecretSheet({secret, onClose, ...sheetProps}: SecretSheetProps) 
     if (isConfirmed) onClose();
   }
 
-  const closeSheet = isCopied ? onClose : confirmClose;
+  const closeSheet = isCopied ? onClose : () => void confirmClose();
   const footer = (
     <View className="flex-row gap-3">
       <Button

@@ -1,39 +1,20 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Button} from '@/components/ui/button';
 import {Card, Divider} from '@/components/ui/card';
 import {Fact} from '@/components/ui/fact';
-import {Icon} from '@/components/ui/icon';
 import {IconTile} from '@/components/ui/icon-tile';
-import {Pressable} from '@/components/ui/pressable';
 import {Text} from '@/components/ui/text';
-import {tints} from '@/components/ui/theme';
 import {useFleetClock} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
-import type {ConnectionLink, ConnectionSummary} from '../model/summaries';
+import type {ConnectionSummary} from '../model/summaries';
+import {ProblemRow} from './ProblemRow';
 
 const ICONS = {Routing: Route, Payroll: Wallet, Safety: ShieldCheck, Scorecard: Gauge};
-
-function ProblemRow({label, destination}: ConnectionLink) {
-  const {open} = useNavigate();
-  return (
-    <Pressable
-      onPress={() => open(...destination)}
-      className={`min-h-12 flex-row items-center gap-2.5 rounded-control px-3 py-2 ${tints.caution}`}>
-      <Icon as={TriangleAlert} size={20} tone="caution" />
-      <Text variant="label" tone="caution" className="flex-1">
-        {label}
-      </Text>
-      <Icon as={ChevronRight} size={20} tone="caution" />
-    </Pressable>
-  );
-}
 
 export function ConnectionCard({title, lastActivity, facts, problems, actions}: ConnectionSummary) {
   const clock = useFleetClock();

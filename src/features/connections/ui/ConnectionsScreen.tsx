@@ -15,6 +15,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {buildConnectionSummaries} from '../model/summaries';
 import {ConnectionCard} from './ConnectionCard';
+import {ProblemRow} from './ProblemRow';
 
 function SetupCard({keyCount, webhookCount, failingWebhookCount}: Connections) {
   const {open} = useNavigate();
@@ -60,6 +61,12 @@ export function ConnectionsScreen() {
       <QueryView query={query}>
         {connections => (
           <>
+            {connections.failingWebhookCount > 0 && (
+              <ProblemRow
+                label="Some events haven't reached your system"
+                destination={['Webhooks']}
+              />
+            )}
             {buildConnectionSummaries(connections, {today, hasCameras}).map(summary => (
               <ConnectionCard key={summary.title} {...summary} />
             ))}

@@ -50,7 +50,7 @@ export function LinkKeysScreen() {
           />
         }
         renderItem={linkKey => (
-          <LinkKeyCard linkKey={linkKey} onRevoke={() => linkKeys.revokeKey(linkKey)} />
+          <LinkKeyCard linkKey={linkKey} onRevoke={() => void linkKeys.revokeKey(linkKey)} />
         )}
       />
       {linkKeys.isFormOpen && (

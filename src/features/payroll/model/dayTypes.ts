@@ -1,5 +1,5 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Sun from 'lucide-react-native/icons/sun';
 import Truck from 'lucide-react-native/icons/truck';
 
 /** The presentation of each type of pay day, and the PayrollEntry field that lists its dates. */
@@ -15,7 +15,7 @@ export const PAY_DAY_TYPES = [
     datesField: 'timeOffDates',
     label: 'Time off',
     totalLabel: 'Days off',
-    icon: CalendarDays,
+    icon: Sun,
     tone: 'info',
   },
   {

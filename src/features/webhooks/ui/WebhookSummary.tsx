@@ -26,7 +26,7 @@ export function WebhookSummary({
           </Text>
         </View>
         <Divider />
-        <Text variant="small">{webhook.events.map(type => EVENT_LABELS[type]).join(' · ')}</Text>
+        <Text variant="small">{webhook.events.map(type => EVENT_LABELS[type]).join(', ')}</Text>
       </Card>
       {webhook.failedCount > 0 && (
         <Banner
