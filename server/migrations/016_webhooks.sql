@@ -18,15 +18,18 @@ create table webhook_deliveries (
   data jsonb not null,
   status text not null default 'pending' check (status in ('pending', 'delivered', 'failed')),
   attempt_count integer not null default 0,
+  -- The index of the next retry delay. A manual resend resets it.
+  retry_index integer not null default 0,
   -- The outcome of the latest attempt. Response bodies are never stored.
   response_status integer,
   error text,
   last_attempt_at timestamptz(3),
+  -- Null on a pending delivery means that it is due now.
   next_attempt_at timestamptz(3),
   created_at timestamptz(3) not null
 );
 
 create index on webhook_deliveries (webhook_id, created_at, id);
 create index on webhook_deliveries (webhook_id, last_attempt_at);
-create index on webhook_deliveries (webhook_id) where status = 'failed';
+create index on webhook_deliveries (webhook_id, status) where status <> 'delivered';
 create index on webhook_deliveries (person_id);

@@ -1,15 +1,5 @@
 import {object, type InferType} from 'yup';
-import {
-  aDate,
-  aFlag,
-  aNumber,
-  aString,
-  anId,
-  dateField,
-  daysBetween,
-  isCalendarDate,
-  listOf,
-} from '../core';
+import {aDate, aFlag, aNumber, aString, anId, dateField, daysBetween, listOf} from '../core';
 
 export const MAX_PAY_PERIOD_DAYS = 366;
 
@@ -23,9 +13,9 @@ export const payPeriodQuery = object({
   from: dateField('The first day').required('Give the first day of the period, in "from".'),
   to: dateField('The last day').required('Give the last day of the period, in "to".'),
 }).test('length', ({from, to}, {createError}) => {
-  // A missing or malformed bound is reported by its own field.
-  if (!isCalendarDate(from) || !isCalendarDate(to)) return true;
   const dayCount = daysBetween(from, to) + 1;
+  // A missing or malformed bound is reported by its own field.
+  if (!from || !to || Number.isNaN(dayCount)) return true;
   if (dayCount >= 1 && dayCount <= MAX_PAY_PERIOD_DAYS) return true;
   const message = `A pay period runs from 1 to ${MAX_PAY_PERIOD_DAYS} days, first day to last.`;
   return createError({path: 'to', message});

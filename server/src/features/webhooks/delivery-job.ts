@@ -1,8 +1,11 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@vanside/contract';
 import {sql, type Db} from '../../platform/db';
-import {enqueue, type Job, type JobOrder} from '../../platform/jobs';
+import {enqueue, type Job} from '../../platform/jobs';
 import {announceChange, staffAnd} from '../../platform/live';
+import type {Services} from '../../platform/services';
 import {sendDelivery, type AttemptResult, type OutgoingDelivery} from './sender';
+
+const MAX_CONCURRENT_DELIVERIES = 20;
 
 // The delay after each failed attempt. The sum is just over 24 hours.
 const RETRY_DELAYS_MS = [
@@ -17,30 +20,33 @@ const RETRY_DELAYS_MS = [
   8 * HOUR_MS,
 ];
 
-interface DeliveryPayload {
-  deliveryId: string;
-  /** Zero-based. A manual resend restarts it. */
-  attemptIndex: number;
-}
-
-function buildJobOrder(fleetId: string, payload: DeliveryPayload): JobOrder<DeliveryPayload> {
-  // One serial queue per fleet, so that a slow receiver occupies at most one worker.
-  return {payload, key: `webhook:${payload.deliveryId}`, queueName: `webhooks:${fleetId}`};
-}
+type DueDelivery = OutgoingDelivery & {retryIndex: number};
 
 // The person's external ids are read per attempt, so that the delivery log holds no copy of them.
-function findPendingDelivery(db: Db, deliveryId: string) {
-  return db.first<OutgoingDelivery & {fleetId: string}>(sql`
-    select delivery.id, webhook_id, fleet_id, url, type, delivery.created_at,
+function listDueDeliveries(db: Db, fleetId: string, now: Date) {
+  return db.all<DueDelivery>(sql`
+    select delivery.id, webhook_id, url, type, retry_index, delivery.created_at,
       data || jsonb_build_object('fleetId', fleet_id) || coalesce((
         select jsonb_build_object('personId', id, 'externalId', external_id, 'payrollId', payroll_id)
         from people where id = delivery.person_id), '{}') as data
     from webhook_deliveries delivery join webhooks webhook on webhook.id = webhook_id
-    where delivery.id = ${deliveryId} and status = 'pending'`);
+    where fleet_id = ${fleetId} and status = 'pending'
+      and (next_attempt_at is null or next_attempt_at <= ${now})
+    order by next_attempt_at nulls first, delivery.created_at
+    limit ${MAX_CONCURRENT_DELIVERIES}`);
 }
 
-function getRetryTime({error}: AttemptResult, attemptIndex: number, now: Date): Date | null {
-  const delayMs = RETRY_DELAYS_MS[attemptIndex];
+/** Null when the fleet has no pending delivery. */
+async function findNextDueTime(db: Db, fleetId: string, now: Date) {
+  const {dueAt} = await db.one<{dueAt: string | null}>(sql`
+    select min(coalesce(next_attempt_at, ${now})) as due_at
+    from webhook_deliveries join webhooks webhook on webhook.id = webhook_id
+    where fleet_id = ${fleetId} and status = 'pending'`);
+  return dueAt ? new Date(dueAt) : null;
+}
+
+function getRetryTime({error}: AttemptResult, retryIndex: number, now: Date): Date | null {
+  const delayMs = RETRY_DELAYS_MS[retryIndex];
   if (!error || error === 'forbidden_address' || delayMs === undefined) return null;
   return new Date(now.getTime() + delayMs);
 }
@@ -50,37 +56,41 @@ function getDeliveryStatus({error}: AttemptResult, retryAt: Date | null) {
   return retryAt ? 'pending' : 'failed';
 }
 
-export const deliverWebhook: Job<DeliveryPayload> = {
-  name: 'deliver-webhook',
-  async run({deliveryId, attemptIndex}, {db, settings, clock}) {
-    const delivery = await findPendingDelivery(db, deliveryId);
-    if (!delivery) return;
+async function attemptDelivery(delivery: DueDelivery, {db, settings, clock}: Services) {
+  const result = await sendDelivery(delivery, settings, clock());
+  const finishedAt = clock();
+  const retryAt = getRetryTime(result, delivery.retryIndex, finishedAt);
+  await db.run(sql`
+    update webhook_deliveries set
+      status = ${getDeliveryStatus(result, retryAt)},
+      attempt_count = attempt_count + 1, retry_index = retry_index + 1,
+      response_status = ${result.responseStatus}, error = ${result.error},
+      last_attempt_at = ${finishedAt}, next_attempt_at = ${retryAt}
+    where id = ${delivery.id}`);
+}
 
-    const result = await sendDelivery(delivery, settings, clock());
-    const finishedAt = clock();
-    const retryAt = getRetryTime(result, attemptIndex, finishedAt);
-    await db.transaction(async tx => {
-      await tx.run(sql`
-        update webhook_deliveries set
-          status = ${getDeliveryStatus(result, retryAt)}, attempt_count = attempt_count + 1,
-          response_status = ${result.responseStatus}, error = ${result.error},
-          last_attempt_at = ${finishedAt}, next_attempt_at = ${retryAt}
-        where id = ${deliveryId}`);
-      if (retryAt) {
-        const order = buildJobOrder(delivery.fleetId, {deliveryId, attemptIndex: attemptIndex + 1});
-        await enqueue(tx, deliverWebhook, [{...order, runAt: retryAt}]);
-      }
-      announceChange(tx, staffAnd(delivery.fleetId), 'connections');
-    });
+// One serial queue per fleet: no delivery is attempted by two workers at once, and a slow receiver
+// occupies at most one worker.
+const buildJobOrder = (fleetId: string) => ({payload: {fleetId}, queueName: `webhooks:${fleetId}`});
+
+/** Attempts one batch of a fleet's due deliveries, then schedules itself for the next due time. */
+export const deliverWebhooks: Job<{fleetId: string}> = {
+  name: 'deliver-webhooks',
+  async run({fleetId}, services) {
+    const {db, clock} = services;
+    const deliveries = await listDueDeliveries(db, fleetId, clock());
+    await Promise.all(deliveries.map(delivery => attemptDelivery(delivery, services)));
+    if (deliveries.length > 0) announceChange(db, staffAnd(fleetId), 'connections');
+
+    const runAt = await findNextDueTime(db, fleetId, clock());
+    if (!runAt) return;
+    const key = `next-webhook-batch:${fleetId}`;
+    await enqueue(db, deliverWebhooks, [{...buildJobOrder(fleetId), runAt, key}]);
   },
 };
 
-/** Queues an immediate attempt of each delivery, replacing any retry that is scheduled for it. */
-export async function enqueueDeliveries(tx: Db, fleetId: string, deliveries: {id: string}[]) {
-  if (deliveries.length === 0) return;
-  const orders = deliveries.map(({id}) =>
-    buildJobOrder(fleetId, {deliveryId: id, attemptIndex: 0}),
-  );
-  await enqueue(tx, deliverWebhook, orders);
+/** Call it in the transaction that inserts or requeues the fleet's deliveries. */
+export async function enqueueDeliveryJob(tx: Db, fleetId: string) {
+  await enqueue(tx, deliverWebhooks, [buildJobOrder(fleetId)]);
   announceChange(tx, staffAnd(fleetId), 'connections');
 }

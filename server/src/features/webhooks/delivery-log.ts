@@ -8,7 +8,7 @@ import {
 import {selectPage, sql, type Db, type Sql} from '../../platform/db';
 import {notFound} from '../../platform/errors';
 import type {Job} from '../../platform/jobs';
-import {enqueueDeliveries} from './delivery-job';
+import {enqueueDeliveryJob} from './delivery-job';
 import {getWebhook} from './subscriptions';
 
 export async function listDeliveries(
@@ -28,12 +28,11 @@ export async function listDeliveries(
 
 /** Requeues the fleet's deliveries that match `condition`, and returns their count. */
 async function requeueDeliveries(tx: Db, fleetId: string, condition: Sql) {
-  const deliveries = await tx.all<{id: string}>(sql`
-    update webhook_deliveries set status = 'pending', next_attempt_at = null
-    where ${condition} and webhook_id in (select id from webhooks where fleet_id = ${fleetId})
-    returning id`);
-  await enqueueDeliveries(tx, fleetId, deliveries);
-  return deliveries.length;
+  const rowCount = await tx.run(sql`
+    update webhook_deliveries set status = 'pending', next_attempt_at = null, retry_index = 0
+    where ${condition} and webhook_id in (select id from webhooks where fleet_id = ${fleetId})`);
+  if (rowCount > 0) await enqueueDeliveryJob(tx, fleetId);
+  return rowCount;
 }
 
 export async function resendDelivery(tx: Db, fleetId: string, deliveryId: string) {

@@ -1,5 +1,5 @@
 import type {Feature} from '../../platform/feature';
-import {deliverWebhook} from './delivery-job';
+import {deliverWebhooks} from './delivery-job';
 import {deleteExpiredDeliveries} from './delivery-log';
 import {handlers} from './routes';
 
@@ -7,4 +7,4 @@ export {emitWebhooks} from './events';
 export {deriveSigningSecret} from './sender';
 export {listWebhooks} from './subscriptions';
 
-export const webhooks: Feature = {handlers, jobs: [deliverWebhook, deleteExpiredDeliveries]};
+export const webhooks: Feature = {handlers, jobs: [deliverWebhooks, deleteExpiredDeliveries]};

@@ -4,6 +4,7 @@ import {startTestServer} from '../../../test/harness';
 import {sendRequest} from '../../../test/requests';
 import {startWebhookReceiver} from '../../../test/webhook-receiver';
 import {deleteExpiredDeliveries} from './delivery-log';
+import {emitWebhooks} from './events';
 
 const server = await startTestServer({allowedHosts: ['127.0.0.1']});
 
@@ -101,6 +102,16 @@ test('resending failed deliveries skips the delivered ones', async () => {
     {type: 'webhook.test', status: 'delivered', attemptCount: 1},
     {type: 'call_out.made', status: 'delivered', attemptCount: 11},
   ]);
+});
+
+test('a backlog larger than one batch is delivered completely', async () => {
+  receiver.setResponseStatus(200);
+  const event = {type: 'person.deactivated', personId: fleet.driver.id, data: {}} as const;
+  await emitWebhooks(server.db, fleet.id, Array(59).fill(event), server.clock.now());
+  await server.runJobs();
+
+  const webhookIds = receiver.requests.map(({headers}) => headers['webhook-id']);
+  expect([webhookIds.length, new Set(webhookIds).size]).toEqual([60, 60]);
 });
 
 test('a private address fails without a connection or a retry', async () => {
