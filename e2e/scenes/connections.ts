@@ -15,7 +15,7 @@ const WEBHOOK_PATH = [...WEBHOOKS_PATH, /kinds of event/];
 
 async function createKey(phone: Phone) {
   await navigateFromMe(...KEYS_PATH, 'New key')(phone);
-  await phone.field('System name').fill('Route planner');
+  await phone.field('System name').fill('Dispatch console');
   await phone.getByRole('checkbox', {name: 'Send routes'}).click();
   await phone.button('Create key').click();
   await phone.button('Copy').waitFor();
