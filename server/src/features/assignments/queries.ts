@@ -41,12 +41,17 @@ export function listAssignmentsFrom(
 }
 
 export function findAssignments(db: Db, fleetId: string, days: DriverDay[]) {
+  const driverIds = days.map(day => day.driverId);
+  const dates = days.map(day => day.date);
+  // With fleet_id inside the subquery, stale statistics make the planner use the (fleet_id, date)
+  // index, which scans the whole day for each element of `days`.
   return db.all<StoredAssignment>(sql`
-    select stored.*
-    from unnest(${days.map(day => day.driverId)}::uuid[], ${days.map(day => day.date)}::date[]) day(driver_id, date),
+    select ${assignmentColumns}, start_from_departure
+    from unnest(${driverIds}::uuid[], ${dates}::date[]) requested(requested_driver_id, requested_date),
     lateral (
-      select ${assignmentColumns}, start_from_departure from assignments
-      where driver_id = day.driver_id and date = day.date and fleet_id = ${fleetId} limit 1) stored`);
+      select * from assignments
+      where driver_id = requested_driver_id and date = requested_date limit 1) stored
+    where fleet_id = ${fleetId}`);
 }
 
 export function findAssignees(db: Db, fleetId: string, ids: string[]) {
