@@ -1,8 +1,5 @@
 -- Instants are stored to the millisecond, so that they survive a trip through JavaScript unchanged.
 
-create extension if not exists pg_trgm;
-create extension if not exists btree_gin;
-create extension if not exists btree_gist;
 create extension if not exists unaccent;
 
 create table fleets (

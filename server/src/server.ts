@@ -15,7 +15,7 @@ import {Hub} from './platform/live/hub';
 import {createRelaySender, listenToRelay} from './platform/live/relay';
 import {acceptSockets} from './platform/live/sockets';
 import type {Services} from './platform/services';
-import {startWorkers, unlockStaleJobs} from './platform/workers';
+import {startWorkers, releaseStaleLocksJob} from './platform/workers';
 
 const DRAIN_MS = 10_000;
 // Longer than the minute that proxies keep an idle connection, so that they close it first.
@@ -32,7 +32,7 @@ export interface ServerParts extends Omit<Services, 'db' | 'files'> {
   runsJobs?: boolean;
 }
 
-export const jobs = [unlockStaleJobs, ...features.flatMap(feature => feature.jobs ?? [])];
+export const jobs = [releaseStaleLocksJob, ...features.flatMap(feature => feature.jobs ?? [])];
 const handlers = features.flatMap(feature => feature.handlers);
 const frames = features.reduce<FrameHandlers>((all, feature) => ({...all, ...feature.frames}), {});
 

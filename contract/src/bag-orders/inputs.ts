@@ -1,5 +1,5 @@
-import {array, object, type InferType} from 'yup';
-import {choiceField, dateField, flagField, idField, limits, textField} from '../core';
+import {object, type InferType} from 'yup';
+import {choiceField, dateField, flagField, idField, limits, listField, textField} from '../core';
 import {clearable} from '../core/clearable';
 import {bagCountsField} from './counts';
 import {BAG_DRAWINGS} from './schemas';
@@ -16,11 +16,14 @@ export type NewBagOrder = InferType<typeof bagOrderBody>;
 export const fulfillBody = object({note});
 
 export const bagOrderIdsBody = object({
-  ids: array(idField('An order').required())
+  ids: listField(
+    idField('An order').required(),
+    limits.pageRows,
+    `Choose at most ${limits.pageRows} orders at a time.`,
+  )
     .typeError('The orders must be a list of ids.')
     .required('Choose at least one order.')
-    .min(1, 'Choose at least one order.')
-    .max(limits.pageRows, `Choose at most ${limits.pageRows} orders at a time.`),
+    .min(1, 'Choose at least one order.'),
 });
 
 export const bagWaveQuery = object({wave: textField('The wave', limits.nameChars)});

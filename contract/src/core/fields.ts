@@ -1,5 +1,5 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
-import {boolean, number, object, string} from 'yup';
+import {array, boolean, number, object, string, type ISchema} from 'yup';
 import {isCalendarDate} from './dates';
 import {withCommas} from './numbers';
 
@@ -68,6 +68,16 @@ export function choiceField<const Choice extends string>(
 ) {
   const message = `${label} must be one of: ${choices.join(', ')}.`;
   return string().transform(asSent).typeError(message).oneOf(choices, message);
+}
+
+/**
+ * yup validates every item of an over-long list, which for a 1 MB body blocks the event loop for
+ * seconds. Truncating to `maxLength + 1` items bounds that work, and `max` still fails.
+ */
+export function listField<Item>(item: ISchema<Item>, maxLength: number, maxLengthMessage: string) {
+  return array(item)
+    .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value))
+    .max(maxLength, maxLengthMessage);
 }
 
 // Lower case, as PostgreSQL writes ids, so that comparing two as text is safe.

@@ -1,5 +1,8 @@
+// Shared, because Hermes builds a platform formatter on every toLocaleString call.
+const numberFormat = new Intl.NumberFormat('en-US');
+
 /** 48312 → "48,312". */
-export const withCommas = (amount: number) => amount.toLocaleString('en-US');
+export const withCommas = (amount: number) => numberFormat.format(amount);
 
 /** "1 bag", "14 bags". */
 export function countOf(amount: number, singular: string, plural = `${singular}s`): string {

@@ -1,4 +1,4 @@
-import {array, object, type ISchema, type InferType} from 'yup';
+import {object, type ISchema, type InferType} from 'yup';
 import {
   choiceField,
   dateField,
@@ -7,6 +7,7 @@ import {
   idField,
   instantField,
   limits,
+  listField,
   numberField,
   textField,
   wholeField,
@@ -26,13 +27,13 @@ export const inspectionFields = {
     .nullable()
     .when('result', {is: 'Fail', then: note => note.required('Add a note on what is wrong.')}),
   photosOf: <Photo>(photo: ISchema<Photo>) =>
-    array(photo)
+    listField(
+      photo,
+      limits.photosPerInspectionItem,
+      `An item can have at most ${limits.photosPerInspectionItem} photos.`,
+    )
       .typeError('The photos must be a list.')
       .nullable()
-      .max(
-        limits.photosPerInspectionItem,
-        `An item can have at most ${limits.photosPerInspectionItem} photos.`,
-      )
       .when('result', {is: 'Fail', then: photos => photos.required(NO_PHOTO).min(1, NO_PHOTO)}),
 };
 
@@ -47,7 +48,7 @@ const checkedItem = object({
   .typeError(NOT_AN_ITEM)
   .required(NOT_AN_ITEM);
 
-const checklist = array(checkedItem)
+const checklist = listField(checkedItem, limits.pageRows, 'The checklist has too many items.')
   .typeError('The items must be a list.')
   .required('The checklist is missing.')
   .test('each-once', (entries, {createError}) => {

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {Response} from 'express';
@@ -10,33 +9,38 @@ export interface FileStore {
   read(name: string): Promise<Buffer>;
   /** Streams a file as the answer, honouring Range. */
   send(response: Response, name: string, contentType: string): void;
+  /** Also removes the partial file of a write that a crash interrupted. */
   remove(name: string): Promise<void>;
 }
 
-// Names start with a random id, so its first two characters spread files over 256 folders.
-const relativePath = (name: string) => join(name.slice(0, 2), name);
+// `name` starts with a UUID, so its first two characters spread files over 256 directories.
+const getRelativePath = (name: string) => join(name.slice(0, 2), name);
 
 export function createFileStore(root: string): FileStore {
-  const pathOf = (name: string) => join(root, relativePath(name));
+  const getPath = (name: string) => join(root, getRelativePath(name));
+  const getPartialPath = (name: string) => `${getPath(name)}.partial`;
 
   return {
     async write(name, content) {
-      const partial = `${pathOf(name)}.${randomUUID()}.partial`;
+      const partialPath = getPartialPath(name);
       try {
-        await mkdir(dirname(partial), {recursive: true});
-        await writeFile(partial, content, {flush: true, mode: 0o640});
-        await rename(partial, pathOf(name));
+        await mkdir(dirname(partialPath), {recursive: true});
+        await writeFile(partialPath, content, {flush: true, mode: 0o640});
+        await rename(partialPath, getPath(name));
       } catch (error) {
-        await rm(partial, {force: true}).catch(() => undefined);
+        await rm(partialPath, {force: true}).catch(() => undefined);
         throw error instanceof Refusal ? error : unavailable(error);
       }
     },
     read: name =>
-      readFile(pathOf(name)).catch((error: unknown) => {
+      readFile(getPath(name)).catch((error: unknown) => {
         throw unavailable(error);
       }),
     send: (response, name, contentType) =>
-      response.sendFile(relativePath(name), {root, headers: {'Content-Type': contentType}}),
-    remove: name => rm(pathOf(name), {force: true}),
+      response.sendFile(getRelativePath(name), {root, headers: {'Content-Type': contentType}}),
+    async remove(name) {
+      await rm(getPath(name), {force: true});
+      await rm(getPartialPath(name), {force: true});
+    },
   };
 }

@@ -10,8 +10,8 @@ const POOL_SIZE = 3;
 const RESTART_DELAY_MS = 1_000;
 
 /** graphile-worker would leave a killed process's jobs locked for 4 hours. No job runs 10 minutes. */
-export const unlockStaleJobs: Job<unknown> = {
-  name: 'unlock-stale-jobs',
+export const releaseStaleLocksJob: Job<unknown> = {
+  name: 'release-stale-locks',
   schedule: '* * * * *',
   async run(_payload, {db, clock}) {
     await db.run(sql`

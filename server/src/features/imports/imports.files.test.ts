@@ -176,3 +176,11 @@ describe('limits', () => {
     expect(await getPreviewError(archive)).toBe('413 A workbook can be at most 100 MB unpacked.');
   });
 });
+
+test.each([
+  ['Scores%20Nov%208.csv', 'Scores Nov 8.csv'],
+  ['100%.csv', '100%.csv'],
+])('the multipart filename %s is read as %s', async (name, expectedName) => {
+  const {fileName} = await previewFile(dispatcher, 'scores', {name, content: CSV});
+  expect(fileName).toBe(expectedName);
+});

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type {Sql} from 'sql-template-tag';
 import type {LiveEvent} from '../live/events';
-import {execute, explainFailure} from './statements';
+import {execute, explainFailure, isDeadlock} from './statements';
 
 /** The pool or an open transaction. Rows come back with their column names in camelCase. */
 export interface Db {
@@ -16,10 +16,13 @@ export interface Db {
 }
 
 export interface Database extends Db {
-  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** Reruns `operation` after a deadlock, so it must have no side effect outside `tx`. */
+  transaction<Result>(operation: (tx: Db) => Promise<Result>): Promise<Result>;
 }
 
-function on(connection: pg.Pool | pg.PoolClient, publish: Db['publish']): Db {
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+function wrapConnection(connection: pg.Pool | pg.PoolClient, publish: Db['publish']): Db {
   return {
     all: async <Row>(query: Sql) => (await execute<Row>(connection, query)).rows,
     first: async <Row>(query: Sql) => (await execute<Row>(connection, query)).rows[0],
@@ -34,26 +37,36 @@ function on(connection: pg.Pool | pg.PoolClient, publish: Db['publish']): Db {
 }
 
 export function createDatabase(pool: pg.Pool, publish: Db['publish']): Database {
+  async function runTransaction<Result>(operation: (tx: Db) => Promise<Result>) {
+    const client = await pool.connect().catch(explainFailure);
+    const events: LiveEvent[] = [];
+    let isBroken = false;
+    try {
+      await client.query('begin').catch(explainFailure);
+      const result = await operation(wrapConnection(client, event => events.push(event)));
+      const {command} = await client.query('commit').catch(explainFailure);
+      // PostgreSQL turns COMMIT into ROLLBACK, without an error, after a failed statement.
+      if (command !== 'COMMIT') throw new Error('`operation` resolved after a failed statement.');
+      events.forEach(event => publish(event));
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (isBroken = true));
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
   return {
-    ...on(pool, publish),
-    async transaction(work) {
-      const client = await pool.connect().catch(explainFailure);
-      const events: LiveEvent[] = [];
-      let isBroken = false;
-      try {
-        await client.query('begin').catch(explainFailure);
-        const result = await work(on(client, event => events.push(event)));
-        const {command} = await client.query('commit').catch(explainFailure);
-        // PostgreSQL turns COMMIT into ROLLBACK, without an error, after a failed statement.
-        if (command !== 'COMMIT')
-          throw new Error('A transaction carried on past a failed statement.');
-        events.forEach(event => publish(event));
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(() => (isBroken = true));
-        throw error;
-      } finally {
-        client.release(isBroken);
+    ...wrapConnection(pool, publish),
+    async transaction(operation) {
+      // An account deletion locks rows of every feature, so no single lock order can hold.
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await runTransaction(operation);
+        } catch (error) {
+          if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+        }
       }
     },
   };

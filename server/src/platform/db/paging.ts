@@ -4,6 +4,11 @@ import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import {invalid} from '../errors';
 import type {Db} from './database';
 
+export interface PageQuery {
+  limit: number;
+  cursor?: string;
+}
+
 interface Order<Row> {
   /** Selected fields that are never null and together tell rows apart. An index should match. */
   by: (keyof Row & string)[];
@@ -30,7 +35,7 @@ function writeCursor(values: unknown[]): string {
 export async function selectPage<Row>(
   db: Db,
   select: Sql,
-  {limit, cursor}: {limit: number; cursor?: string},
+  {limit, cursor}: PageQuery,
   {by, direction = 'desc'}: Order<Row>,
 ): Promise<Page<Row>> {
   const columns = by.map(snakeCase);

@@ -28,6 +28,14 @@ export function explainFailure(error: unknown): never {
   throw isOurMistake ? error : unavailable(error);
 }
 
+const DEADLOCK_DETECTED = '40P01';
+
+/** `error` is what `execute` threw. */
+export const isDeadlock = (error: unknown) =>
+  error instanceof Error &&
+  error.cause instanceof pg.DatabaseError &&
+  error.cause.code === DEADLOCK_DETECTED;
+
 export async function execute<Row>(connection: pg.Pool | pg.PoolClient, query: Sql) {
   const statement = statementFor(query.text);
   const {name, text} = statement;

@@ -29,6 +29,15 @@ function jsonReader(maxBytes: number): BodyReader {
   };
 }
 
+/** React Native's FormData percent-encodes `filename`. Other clients may send a literal "%". */
+function decodeFileName(fileName: string): string {
+  try {
+    return decodeURIComponent(fileName);
+  } catch {
+    return fileName;
+  }
+}
+
 function uploadReader({maxBytes, label}: NonNullable<Route['upload']>): BodyReader {
   const parse = promisify(
     multer({
@@ -54,7 +63,8 @@ function uploadReader({maxBytes, label}: NonNullable<Route['upload']>): BodyRead
       throw isTooLarge ? pastLimit(label, maxBytes) : noFile();
     });
     if (!request.file) throw noFile();
-    return {name: request.file.originalname.replaceAll('\0', ''), content: request.file.buffer};
+    const name = decodeFileName(request.file.originalname).replaceAll('\0', '');
+    return {name, content: request.file.buffer};
   };
 }
 
