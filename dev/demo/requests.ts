@@ -1,6 +1,6 @@
 import {addDays, type RequestDecision, type RequestType} from '@vanside/contract';
-import {sendRequest} from '../../server/src/features/requests/sending';
-import {decideRequest} from '../../server/src/features/requests/settling';
+import {createRequest} from '../../server/src/features/requests/create';
+import {decideRequest} from '../../server/src/features/requests/transitions';
 import {sql, type Db} from '../../server/src/platform/db';
 import type {DemoFleet, DemoSeed} from './fleet';
 
@@ -94,7 +94,7 @@ async function seedRequest(tx: Db, fleet: DemoFleet, demoRequest: DemoRequest) {
 
   const getDate = (day?: number) => (day === undefined ? null : addDays(fleet.today, day));
   const body = {type, reason, startDate: getDate(startDay), endDate: getDate(endDay)};
-  const {request} = await sendRequest(tx, driver, body, fleet.at(sentDay, '06:52'));
+  const {request} = await createRequest(tx, driver, body, fleet.at(sentDay, '06:52'));
   if (decision) await decideRequest(tx, fleet.hr, request.id, decision, fleet.at(sentDay, '11:30'));
 }
 

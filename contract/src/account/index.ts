@@ -22,6 +22,11 @@ export const meSchema = object({
   name: aString,
   phone: aString,
   role: oneOf(ROLES),
+  authSub: aString,
+  active: aFlag,
+  deletedAt: anInstant.nullable(),
+  /** Returned only here, to its owner. */
+  pushToken: aString.nullable(),
   notifyRoute: aFlag,
   notifySafety: aFlag,
   notifyHR: aFlag,

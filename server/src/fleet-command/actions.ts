@@ -9,6 +9,7 @@ import {
   insertFleet,
   listFleets,
   requireFleet,
+  requireFleetMember,
   requirePersonByPhone,
   setCameraIntegration,
 } from './fleets';
@@ -87,10 +88,11 @@ export async function switchCameras(state: 'on' | 'off', options: {fleet: string
   console.log(`Cameras are ${state} for ${fleetName}.`);
 }
 
-export async function deleteAccountByPhone({phone}: {phone: string}) {
+export async function deletePersonAccount(options: {fleet: string; person: string}) {
   const {SECRET} = readEnvironment(object({SECRET: secretSetting}), process.env);
   const personName = await runInTransaction(async (tx, now) => {
-    const {id, fleetId, name} = await requirePersonByPhone(tx, phone);
+    const {id: fleetId} = await requireFleet(tx, options.fleet);
+    const {id, name} = await requireFleetMember(tx, fleetId, options.person);
     await deleteAccount(tx, {fleetId}, id, {secret: SECRET, now});
     return name;
   });

@@ -80,10 +80,17 @@ test('cameras switches the integration', async () => {
   expect((await driver.call(routes.getMe)).fleet.cameraIntegration).toBe(false);
 });
 
-test('delete-account anonymises the person', async () => {
-  const {driver} = await createFleet();
+test('delete-account anonymises a leaver whose number has moved to another fleet', async () => {
+  const [{id, dispatcher, driver}, newFleet] = await Promise.all([createFleet(), createFleet()]);
+  const {name, phone, role} = driver;
+  await dispatcher.call(routes.updatePerson, {params: {id: driver.id}, body: {active: false}});
+  await newFleet.dispatcher.call(routes.addPerson, {body: {name, phone, role}});
 
-  await runCommand('delete-account', {phone: driver.phone, confirm: 'DELETE'}, {SECRET: secret});
+  await runCommand(
+    'delete-account',
+    {fleet: id, person: name, confirm: 'DELETE'},
+    {SECRET: secret},
+  );
 
   const person = await db.one(sql`select name, phone from people where id = ${driver.id}`);
   expect(person).toEqual({name: 'Former driver', phone: null});

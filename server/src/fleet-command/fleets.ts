@@ -40,3 +40,16 @@ export async function requirePersonByPhone(db: Db, phone: string) {
     select id, fleet_id, name from people where phone = ${phone}`);
   return found(person, 'number on any roster');
 }
+
+/** A name also finds a leaver whose phone has been released to another fleet. */
+export async function requireFleetMember(db: Db, fleetId: string, nameOrPhone: string) {
+  const [person, duplicate] = await db.all<{id: string; name: string}>(sql`
+    select id, name from people
+    where fleet_id = ${fleetId} and deleted_at is null and lower(${nameOrPhone}) in (phone, lower(name))`);
+  if (duplicate)
+    throw conflict(
+      'ambiguous',
+      'Several people have that name. Give the number, or rename one first.',
+    );
+  return found(person, 'person in that fleet');
+}

@@ -4,7 +4,7 @@ import {
   addStaff,
   changePerson,
   createFleet,
-  deleteAccountByPhone,
+  deletePersonAccount,
   printFleets,
   switchCameras,
 } from './actions';
@@ -52,9 +52,10 @@ program
 program
   .command('delete-account')
   .description('delete the account of someone who can no longer sign in; needs SECRET too')
-  .requiredOption('--phone <phone>', 'their number', parsePhone)
+  .requiredOption('--fleet <id or name>')
+  .requiredOption('--person <name or phone>', 'their full name, or their number as +12065550142')
   .addOption(new Option('--confirm <word>').choices(['DELETE']).makeOptionMandatory())
-  .action(deleteAccountByPhone);
+  .action(deletePersonAccount);
 
 await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection is an AggregateError, which has a code and an empty message.

@@ -3,7 +3,7 @@ import {MINUTE_MS, routes} from '@vanside/contract';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {sql} from '../../src/platform/db';
 import {enqueue} from '../../src/platform/jobs';
-import {startWorkers, unlockStaleJobs} from '../../src/platform/workers';
+import {startWorkers, releaseStaleLocksJob} from '../../src/platform/workers';
 import {setConnectionsAllowed, terminateConnections} from '../database';
 import {startTestServer} from '../harness';
 import {plainPhoto} from '../pictures';
@@ -61,10 +61,10 @@ test('a job locked by a killed process is unlocked after 10 minutes', async () =
     sql`update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now()`,
   );
 
-  await unlockStaleJobs.run({}, services);
+  await releaseStaleLocksJob.run({}, services);
   expect(await listJobs(job.name)).toEqual([{lockedBy: 'killed'}]);
 
   clock.advance(11 * MINUTE_MS);
-  await unlockStaleJobs.run({}, services);
+  await releaseStaleLocksJob.run({}, services);
   expect(await listJobs(job.name)).toEqual([{lockedBy: null}]);
 });

@@ -11,10 +11,12 @@ import {lockRoster, rememberDeletedAccount} from '../people';
 import {clearSignInLock, endSessionsOf} from '../sign-in';
 import {createRedactor} from './redaction';
 import {redactRetainedRecords} from './retained-records';
+import {deleteUpcomingRoutes} from './upcoming-routes';
 
 interface Identity {
   id: string;
   fleetId: string;
+  timezone: string;
   name: string;
   phone: string | null;
   externalId: string | null;
@@ -45,7 +47,7 @@ async function deletePersonalRecords(tx: Db, personId: string) {
 }
 
 /** Deletes rows that a request racing the deletion committed after it. */
-export const sweepDeletedAccount: Job<{personId: string}> = {
+export const sweepDeletedAccountJob: Job<{personId: string}> = {
   name: 'sweep-deleted-account',
   run: ({personId}, {db}) => db.transaction(tx => deletePersonalRecords(tx, personId)),
 };
@@ -59,7 +61,9 @@ export async function deleteAccount(
   await lockRoster(tx, actor.fleetId);
   const person = found(
     await tx.first<Identity>(sql`
-      select id, fleet_id, name, phone, external_id from people
+      select id, fleet_id, name, phone, external_id,
+        (select timezone from fleets where id = people.fleet_id)
+      from people
       where id = ${personId} and fleet_id = ${actor.fleetId} and deleted_at is null for update`),
     'account',
   );
@@ -78,12 +82,13 @@ export async function deleteAccount(
     where id = ${personId}`);
 
   await deletePersonalRecords(tx, personId);
+  await deleteUpcomingRoutes(tx, person, now);
   const redact = createRedactor(person);
   await anonymiseDocuments(tx, personId, redact, now);
   await redactRetainedRecords(tx, personId, redact);
 
   const runAt = new Date(now.getTime() + SWEEP_DELAY_MS);
-  await enqueue(tx, sweepDeletedAccount, [{payload: {personId}, runAt}]);
+  await enqueue(tx, sweepDeletedAccountJob, [{payload: {personId}, runAt}]);
   await recordChanges(tx, actor, [{action: 'person.deleted', personId}], now);
   announceChange(tx, staffAnd(actor.fleetId), ...TOPICS);
 }

@@ -1,7 +1,7 @@
 import type {Feature} from '../../platform/feature';
-import {sweepDeletedAccount} from './deletion';
+import {sweepDeletedAccountJob} from './deletion';
 import {handlers} from './routes';
 
 export {deleteAccount} from './deletion';
 
-export const account: Feature = {handlers, jobs: [sweepDeletedAccount]};
+export const account: Feature = {handlers, jobs: [sweepDeletedAccountJob]};

@@ -1,9 +1,8 @@
-import {MINUTE_MS, bagsInWords, type BagOrder} from '@vanside/contract';
+import {MINUTE_MS, type BagOrder} from '@vanside/contract';
 import {inScope, type Caller} from '../../platform/caller';
 import {sql, type Db} from '../../platform/db';
 import {conflict, found} from '../../platform/errors';
-import {announceChange, staffAnd} from '../../platform/live';
-import {notify} from '../notifications';
+import {notifyOrderChanges} from './notifications';
 import {findOrder, isOpen, orderColumns} from './queries';
 
 const UNDO_MINUTES = 5;
@@ -13,25 +12,7 @@ interface Fulfilment {
   note?: string | null;
 }
 
-async function tellDrivers(tx: Db, caller: Caller, orders: BagOrder[], title: string, now: Date) {
-  if (orders.length === 0) return;
-  await notify(
-    tx,
-    orders.map(order => ({
-      personId: order.driverId,
-      kind: 'bag-order',
-      title,
-      body: bagsInWords(order.lines),
-      subject: 'bag-order',
-      subjectId: order.id,
-    })),
-    now,
-  );
-  const driverIds = orders.map(order => order.driverId);
-  announceChange(tx, staffAnd(caller.fleetId, driverIds), 'bag-orders');
-}
-
-/** Answers the orders that it changed. One that was cancelled or fulfilled first is left alone. */
+/** Returns the orders that it changed. A cancelled or already fulfilled order is skipped. */
 export async function fulfillOrders(tx: Db, caller: Caller, {ids, note}: Fulfilment, now: Date) {
   const orders = await tx.all<BagOrder>(sql`
     update bag_orders bag_order
@@ -39,7 +20,7 @@ export async function fulfillOrders(tx: Db, caller: Caller, {ids, note}: Fulfilm
       fulfiller_note = ${note}
     where id = any(${ids}) and ${inScope(caller, 'bag_order')} and ${isOpen}
     returning ${orderColumns}`);
-  await tellDrivers(tx, caller, orders, 'Your bags are ready', now);
+  await notifyOrderChanges(tx, caller.fleetId, orders, now);
   return orders;
 }
 
@@ -56,7 +37,6 @@ export async function fulfillOrder(
   return order;
 }
 
-/** The drivers have already heard that their bags are ready, so they hear of the undoing too. */
 export async function reopenOrders(tx: Db, caller: Caller, ids: string[], now: Date) {
   const orders = await tx.all<BagOrder>(sql`
     update bag_orders bag_order
@@ -71,6 +51,6 @@ export async function reopenOrders(tx: Db, caller: Caller, ids: string[], now: D
       `Only an order fulfilled in the last ${UNDO_MINUTES} minutes can be reopened.`,
     );
   }
-  await tellDrivers(tx, caller, orders, "Your bags aren't ready yet after all", now);
+  await notifyOrderChanges(tx, caller.fleetId, orders, now);
   return orders;
 }

@@ -1,6 +1,6 @@
 import type {IssuedDocument} from '@vanside/contract';
 import {sql, type Db} from '../../platform/db';
-import {DOCUMENT_FIELDS} from './queries';
+import {documentColumns} from './queries';
 import {sealOf} from './seal';
 import {trailOf} from './trail';
 
@@ -37,7 +37,7 @@ async function anonymiseDocument(tx: Db, document: SignedDocument, redact: Redac
 export async function anonymiseDocuments(tx: Db, driverId: string, redact: Redactor, now: Date) {
   await tx.run(sql`delete from documents where driver_id = ${driverId} and status = 'Pending'`);
   const signedDocuments = await tx.all<SignedDocument>(sql`
-    select ${DOCUMENT_FIELDS}, signature_hash from documents document
+    select ${documentColumns}, signature_hash from documents document
     where driver_id = ${driverId} and anonymised_at is null for update`);
   for (const document of signedDocuments) await anonymiseDocument(tx, document, redact, now);
 }

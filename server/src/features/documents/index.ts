@@ -1,7 +1,7 @@
 import type {Feature} from '../../platform/feature';
-import {remindOfDueDate} from './notices';
+import {sendDueReminderJob} from './notifications';
 import {handlers} from './routes';
 
 export {anonymiseDocuments} from './anonymising';
 
-export const documents: Feature = {handlers, jobs: [remindOfDueDate]};
+export const documents: Feature = {handlers, jobs: [sendDueReminderJob]};

@@ -3,7 +3,7 @@ import {sql, type Db} from '../../platform/db';
 import {conflict, forbidden, found, invalid} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {validate} from '../../platform/validate';
-import {markNotificationsRead, scheduleReminder, tellDriver} from './notices';
+import {markNotificationsRead, scheduleReminder, notifyDriver} from './notifications';
 import {findByClientId, insertDocument, lockDocument, lockRecipient} from './queries';
 import {recordStep, type Act} from './trail';
 
@@ -13,7 +13,7 @@ export async function issueDocument(tx: Db, act: Act, input: NewDocument) {
   const recipient = found(await lockRecipient(tx, caller, driverId), 'driver');
   const inserted = await insertDocument(tx, caller, input, now);
   if (!inserted) {
-    return {...found(await findByClientId(tx, caller, clientId), 'document'), isRepeat: true};
+    return {...found(await findByClientId(tx, caller, clientId), 'document'), isReplay: true};
   }
 
   // Checked only for a new document, since either may have changed by the time of a retry.
@@ -22,9 +22,9 @@ export async function issueDocument(tx: Db, act: Act, input: NewDocument) {
 
   const {id} = inserted;
   await recordStep(tx, act, {id, driverId}, 'issued');
-  await tellDriver(tx, {id, driverId}, 'issued', now);
+  await notifyDriver(tx, {id, driverId}, 'issued', now);
   if (dueDate) await scheduleReminder(tx, act, id, dueDate);
-  return {id, isRepeat: false};
+  return {id, isReplay: false};
 }
 
 export async function withdrawDocument(tx: Db, act: Act, id: string, reason: string) {
@@ -41,5 +41,5 @@ export async function withdrawDocument(tx: Db, act: Act, id: string, reason: str
   await recordStep(tx, act, document, 'withdrawn', reason);
   await tx.run(sql`update documents set withdrawn_at = ${act.now} where id = ${id}`);
   await markNotificationsRead(tx, document, act.now);
-  await tellDriver(tx, document, 'withdrawn', act.now);
+  await notifyDriver(tx, document, 'withdrawn', act.now);
 }

@@ -9,24 +9,24 @@ import type {
 import {inScope, type Caller} from '../../platform/caller';
 import {empty, selectPage, sql, type Db, type Sql} from '../../platform/db';
 
-export const DOCUMENT_FIELDS = sql`
+export const documentColumns = sql`
   document.id, driver_id, issuer_id, kind, body, goals, due_date, status, comment, signature_key, seal,
   document.created_at, opened_at, declined_at, withdrawn_at, signed_at,
   (select name from people where id = driver_id) as driver_name,
   (select name from people where id = issuer_id) as issuer_name`;
 
-export const AWAITS_SIGNATURE = sql`status = 'Pending' and withdrawn_at is null`;
+export const awaitsSignature = sql`status = 'Pending' and withdrawn_at is null`;
 
 const conditionsOn = (today: string): Record<DocumentFilter, Sql> => ({
-  pending: AWAITS_SIGNATURE,
-  overdue: sql`${AWAITS_SIGNATURE} and due_date < ${today}`,
-  declined: sql`${AWAITS_SIGNATURE} and declined_at is not null`,
+  pending: awaitsSignature,
+  overdue: sql`${awaitsSignature} and due_date < ${today}`,
+  declined: sql`${awaitsSignature} and declined_at is not null`,
   signed: sql`status = 'Signed'`,
   withdrawn: sql`withdrawn_at is not null`,
 });
 
 const selectDocuments = (caller: Caller, driverId?: string) => sql`
-  select ${DOCUMENT_FIELDS} from documents document where ${inScope(caller, 'document', driverId)}`;
+  select ${documentColumns} from documents document where ${inScope(caller, 'document', driverId)}`;
 
 export function listDocuments(
   db: Db,
@@ -80,10 +80,4 @@ export function insertDocument(db: Db, issuer: Caller, document: NewDocument, no
     values (${issuer.fleetId}, ${driverId}, ${issuer.personId}, ${clientId}, ${kind}, ${body},
       ${goals || null}, ${dueDate}, ${now})
     on conflict (issuer_id, client_id) do nothing returning id`);
-}
-
-export function fleetOf(db: Db, {fleetId}: Caller) {
-  return db.one<{name: string; timezone: string}>(
-    sql`select name, timezone from fleets where id = ${fleetId}`,
-  );
 }

@@ -1,9 +1,10 @@
 import {documentFileName, routes} from '@vanside/contract';
 import {dateIn} from '../../platform/fleet-time';
 import {handle} from '../../platform/http';
+import {readFleet} from '../fleet';
 import {issueDocument, withdrawDocument} from './issuing';
 import {renderPdf} from './pdf';
-import {countDocuments, fleetOf, listDocuments} from './queries';
+import {countDocuments, listDocuments} from './queries';
 import {openDocument, readEvidence} from './reading';
 import {declineDocument, signDocument} from './signing';
 
@@ -23,17 +24,17 @@ export const handlers = [
 
   handle(routes.getDocumentPdf, async ({caller, now, params: {id}, response}, services) => {
     const evidence = await openDocument({caller, now}, id, services);
-    const pdf = await renderPdf(evidence, await fleetOf(services.db, caller), now);
+    const pdf = await renderPdf(evidence, await readFleet(services.db, caller.fleetId), now);
     const {kind, createdAt} = evidence.record;
     response.attachment(documentFileName(kind, dateIn(caller.timezone, new Date(createdAt))));
     response.send(pdf);
   }),
 
   handle(routes.issueDocument, async ({caller, now, body, response}, services) => {
-    const {id, isRepeat} = await services.db.transaction(tx =>
+    const {id, isReplay} = await services.db.transaction(tx =>
       issueDocument(tx, {caller, now}, body),
     );
-    if (isRepeat) response.status(200);
+    if (isReplay) response.status(200);
     return (await readEvidence(caller, id, services)).record;
   }),
 

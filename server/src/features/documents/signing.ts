@@ -5,7 +5,7 @@ import type {FileStore} from '../../platform/file-store';
 import {attachMedia} from '../media';
 import {emitWebhooks} from '../webhooks';
 import {holdsSignature} from './ink';
-import {markNotificationsRead} from './notices';
+import {markNotificationsRead} from './notifications';
 import {lockDocument} from './queries';
 import {sealOf, sha256} from './seal';
 import {recordOpening, recordStep, type Act} from './trail';

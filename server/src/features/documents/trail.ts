@@ -3,7 +3,7 @@ import type {Caller} from '../../platform/caller';
 import {sql, type Db} from '../../platform/db';
 import {notSignedIn} from '../../platform/errors';
 import {announceChange, staffAnd} from '../../platform/live';
-import {AWAITS_SIGNATURE} from './queries';
+import {awaitsSignature} from './queries';
 
 /** Who is taking a step, and when by the server's clock. */
 export interface Act {
@@ -31,7 +31,7 @@ export async function recordStep(
 export async function recordOpening(tx: Db, act: Act, document: IssuedDocument) {
   const isFirst = await tx.run(sql`
     update documents set opened_at = ${act.now}
-    where id = ${document.id} and opened_at is null and ${AWAITS_SIGNATURE}`);
+    where id = ${document.id} and opened_at is null and ${awaitsSignature}`);
   if (isFirst) await recordStep(tx, act, document, 'opened');
 }
 

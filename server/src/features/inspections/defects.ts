@@ -1,10 +1,10 @@
-import {hasFailed, itemsInWords, type DefectOutcome, type Inspection} from '@vanside/contract';
+import {hasFailed, type DefectOutcome, type Inspection} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import {acquireLock, sql, type Db} from '../../platform/db';
 import {conflict, found} from '../../platform/errors';
 import {announceChange, wholeFleet} from '../../platform/live';
-import {notifyStaff} from '../notifications';
 import {emitWebhooks} from '../webhooks';
+import {notifyFailedInspection} from './notifications';
 import {findInspection} from './queries';
 
 /** Any driver may take the van next, so the whole fleet hears of a change to its defects. */
@@ -22,20 +22,7 @@ export async function openDefects(tx: Db, caller: Caller, inspection: Inspection
   await tx.run(sql`
     insert into defects (fleet_id, inspection_id, van_id, item)
     select ${fleetId}, ${id}, ${vanId}, unnest(${items}::text[])`);
-  await notifyStaff(
-    tx,
-    fleetId,
-    ['Dispatcher'],
-    {
-      kind: 'inspection',
-      title: `${vanId ? `Van ${vanId}` : 'A van'} failed its inspection`,
-      body: `${itemsInWords(items)}, reported by ${caller.name}`,
-      subject: 'inspection',
-      subjectId: id,
-      aboutPersonId: personId,
-    },
-    now,
-  );
+  await notifyFailedInspection(tx, caller, inspection, now);
   const data = {inspectionId: id, date, vanId, items};
   await emitWebhooks(tx, fleetId, [{type: 'inspection.failed', personId, data}], now);
   return announceDefects(tx, caller, id);
@@ -48,8 +35,8 @@ export async function resolveDefect(
   {resolution, note, withRepeats = false}: DefectOutcome,
   now: Date,
 ) {
-  // In turn, or two people closing an inspection's last two defects would each see the other open.
-  await tx.run(sql`select pg_advisory_xact_lock(hashtext('defects'), hashtext(${caller.fleetId}))`);
+  // Otherwise two transactions that resolve the last two defects each see the other one open.
+  await acquireLock(tx, 'defects', caller.fleetId);
 
   const defect = found(
     await tx.first<{

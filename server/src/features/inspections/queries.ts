@@ -1,11 +1,12 @@
 import type {Inspection, InspectionsQuery} from '@vanside/contract';
 import {inScope, type Caller} from '../../platform/caller';
-import {empty, selectPage, sql, type Db, type Sql} from '../../platform/db';
+import {empty, formatInstantColumn, selectPage, sql, type Db, type Sql} from '../../platform/db';
 
 /** The arguments of `json_build_object` for a `defect`. */
 export const defectFields = sql`
   'id', defect.id, 'item', defect.item, 'resolution', defect.resolution,
-  'resolutionNote', defect.resolution_note, 'resolvedAt', defect.resolved_at,
+  'resolutionNote', defect.resolution_note,
+  'resolvedAt', ${formatInstantColumn('defect.resolved_at')},
   'resolverName', (select name from people where id = defect.resolver_id)`;
 
 const repeatsOfDefect = sql`

@@ -1,6 +1,6 @@
 import type {Van} from '@vanside/contract';
 import type {FleetScope} from '../../platform/caller';
-import {sql, type Db, type Sql} from '../../platform/db';
+import {formatInstantColumn, sql, type Db, type Sql} from '../../platform/db';
 import {defectFields} from './queries';
 
 const MOST_VANS = 500;
@@ -20,7 +20,8 @@ export function listVans(db: Db, {fleetId}: FleetScope) {
     )
     select van.van_id, van.odometer, van.performed_at as inspected_at,
       to_json(array(
-        select json_build_object(${defectFields}, 'note', entry.note, 'reportedAt', report.performed_at)
+        select json_build_object(${defectFields}, 'note', entry.note,
+          'reportedAt', ${formatInstantColumn('report.performed_at')})
         from defects defect
         join inspections report on report.id = defect.inspection_id
         join jsonb_to_recordset(report.items) entry(item text, note text) on entry.item = defect.item

@@ -1,8 +1,8 @@
 import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
-import {clearUnattached, removeFiles} from './storage';
+import {deleteUnattachedMediaJob, removeMediaFilesJob} from './storage';
 
 export {attachMedia, registerMedia} from './queries';
 export {discardMedia, storePhoto} from './storage';
 
-export const media: Feature = {handlers, jobs: [removeFiles, clearUnattached]};
+export const media: Feature = {handlers, jobs: [removeMediaFilesJob, deleteUnattachedMediaJob]};

@@ -6,7 +6,7 @@ import {startTestServer} from '../../../test/harness';
 import {plainPhoto} from '../../../test/pictures';
 import {enqueue} from '../../platform/jobs';
 import {attachMedia} from './queries';
-import {clearUnattached} from './storage';
+import {deleteUnattachedMediaJob} from './storage';
 
 const server = await startTestServer();
 const {driver, otherDriver, dispatcher, hr} = await server.createFleet();
@@ -106,7 +106,7 @@ test('uploads that were never attached are cleared after 30 days', async () => {
   await attachMedia(server.db, driver.id, [kept], {purpose: 'inspection', driverId: driver.id});
   async function filesAfter(days) {
     server.clock.advance(days * DAY_MS);
-    await enqueue(server.db, clearUnattached, [{payload: {}}]);
+    await enqueue(server.db, deleteUnattachedMediaJob, [{payload: {}}]);
     await server.runJobs();
     return (await readdir(server.mediaDir, {recursive: true})).join();
   }

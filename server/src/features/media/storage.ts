@@ -23,7 +23,7 @@ export async function storePhoto(
   return key;
 }
 
-export const removeFiles: Job<{key: string}> = {
+export const removeMediaFilesJob: Job<{key: string}> = {
   name: 'remove-media-files',
   async run({key}, {files}) {
     await Promise.all([files.remove(key), files.remove(thumbnailName(key))]);
@@ -37,13 +37,13 @@ export async function discardMedia(tx: Db, condition: Sql): Promise<void> {
   );
   await enqueue(
     tx,
-    removeFiles,
+    removeMediaFilesJob,
     discarded.map(payload => ({payload})),
   );
 }
 
-export const clearUnattached: Job<unknown> = {
-  name: 'clear-unattached-media',
+export const deleteUnattachedMediaJob: Job<unknown> = {
+  name: 'delete-unattached-media',
   schedule: '23 9 * * *',
   run(_payload, {db, clock}) {
     const cutoff = new Date(clock().getTime() - UNATTACHED_LIFETIME_MS);

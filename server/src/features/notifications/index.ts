@@ -1,19 +1,11 @@
 import type {Feature} from '../../platform/feature';
-import {sendPushesJob} from './push-job';
-import {deleteExpiredNotifications} from './queries';
+import {deleteExpiredNotificationsJob, sendPushesJob} from './jobs';
 import {handlers} from './routes';
 
-export {notify, notifyStaff} from './notify';
+export {notify, notifyStaff, type Notice} from './notify';
 export {markSubjectRead} from './read-state';
 
 export const notifications: Feature = {
   handlers,
-  jobs: [
-    sendPushesJob,
-    {
-      name: 'delete-expired-notifications',
-      schedule: '23 9 * * *',
-      run: (_payload, {db, clock}) => deleteExpiredNotifications(db, clock()),
-    },
-  ],
+  jobs: [sendPushesJob, deleteExpiredNotificationsJob],
 };

@@ -5,8 +5,8 @@ import type {Client} from '../../../test/client';
 import {startTestServer} from '../../../test/harness';
 import {buildNotice, type TestNotice} from '../../../test/notifications';
 import {only, staffAnd} from '../../platform/live';
+import {deleteExpiredNotificationsJob} from './jobs';
 import {notify} from './notify';
-import {deleteExpiredNotifications} from './queries';
 import {markSubjectRead} from './read-state';
 
 const server = await startTestServer();
@@ -52,7 +52,11 @@ describe('the list', () => {
     const thirtyDaysLater = new Date(server.clock.now().getTime() + 30 * DAY_MS);
     const newerId = await createNotification(driver);
 
-    await deleteExpiredNotifications(server.db, thirtyDaysLater);
+    await deleteExpiredNotificationsJob.run(
+      null,
+      {...server.services, clock: () => thirtyDaysLater},
+      {number: 1, isLast: true},
+    );
 
     expect(await listIds(driver)).toEqual([newerId]);
   });

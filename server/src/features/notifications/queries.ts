@@ -1,17 +1,16 @@
-import {ALERT_TTL_MS, DAY_MS, type NotificationRecord, type PushMessage} from '@vanside/contract';
+import {ALERT_TTL_MS, type NotificationRecord, type PushMessage} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
 import {empty, selectPage, sql, type Db} from '../../platform/db';
 
 const MAX_CATCH_UP_COUNT = 20;
-const RETENTION_MS = 30 * DAY_MS;
 
 /** The fields of a `PushMessage`, from the alias `notification`. */
-export const MESSAGE_COLUMNS = sql`
+export const messageColumns = sql`
   notification.id, notification.person_id, notification.kind, notification.title, notification.body,
   notification.subject, notification.subject_id, notification.created_at`;
 
 /** True when the alias `person` is active and has not switched off the kind of `notification`. */
-export const IS_DELIVERABLE = sql`
+export const isDeliverable = sql`
   person.active and case notification.kind
     when 'route' then person.notify_route
     when 'safety' then person.notify_safety
@@ -24,7 +23,7 @@ export function listNotifications(
   query: {limit: number; cursor?: string; unreadOnly?: boolean},
 ) {
   const select = sql`
-    select ${MESSAGE_COLUMNS}, read_at from notifications notification
+    select ${messageColumns}, read_at from notifications notification
     where person_id = ${personId} ${query.unreadOnly ? sql`and read_at is null` : empty}`;
   return selectPage<NotificationRecord>(db, select, query, {by: ['createdAt', 'id']});
 }
@@ -42,7 +41,7 @@ export async function countUnread(db: Db, {personId}: Caller) {
  */
 export function listRecentUnread(db: Db, {personId, sessionId}: Caller, now: Date) {
   return db.all<PushMessage>(sql`
-    select ${MESSAGE_COLUMNS}
+    select ${messageColumns}
     from (
       select * from notifications
       where person_id = ${personId} and created_at >= greatest(
@@ -50,11 +49,6 @@ export function listRecentUnread(db: Db, {personId, sessionId}: Caller, now: Dat
         (select created_at from sessions where id = ${sessionId}))
       order by created_at desc, id desc limit ${MAX_CATCH_UP_COUNT}) notification
     join people person on person.id = ${personId}
-    where notification.read_at is null and ${IS_DELIVERABLE}
+    where notification.read_at is null and ${isDeliverable}
     order by notification.created_at, notification.id`);
-}
-
-export async function deleteExpiredNotifications(db: Db, now: Date) {
-  await db.run(sql`
-    delete from notifications where created_at < ${new Date(now.getTime() - RETENTION_MS)}`);
 }

@@ -10,14 +10,14 @@ import type {
 import {inScope, type Caller} from '../../platform/caller';
 import {empty, selectPage, sql, type Db} from '../../platform/db';
 
-const FIELDS = sql`
+const requestColumns = sql`
   request.id, request.driver_id, request.type, request.start_date, request.end_date, request.reason,
   request.status, request.reviewer_id, request.reviewer_comment,
   request.created_at, request.decided_at, request.cancelled_at,
   (select name from people where id = request.driver_id) as driver_name,
   (select name from people where id = request.reviewer_id) as reviewer_name`;
 
-const OTHERS_OFF = sql`(
+const othersOff = sql`(
   select coalesce(json_agg(json_build_object(
       'id', other.id, 'driverId', driver.id, 'driverName', driver.name, 'type', other.type,
       'status', other.status, 'startDate', other.start_date, 'endDate', other.end_date
@@ -30,7 +30,7 @@ const OTHERS_OFF = sql`(
     and coalesce(other.end_date, other.start_date) >= request.start_date)`;
 
 const selectInContext = (caller: Caller) => sql`
-  select ${FIELDS}, request.urgency, ${caller.role === 'HR' ? OTHERS_OFF : sql`'[]'::json`} as others_off
+  select ${requestColumns}, request.urgency, ${caller.role === 'HR' ? othersOff : sql`'[]'::json`} as others_off
   from hr_requests request where ${inScope(caller, 'request')}`;
 
 export function listRequests(
@@ -40,7 +40,7 @@ export function listRequests(
 ) {
   return selectPage<HrRequest>(
     db,
-    sql`select ${FIELDS} from hr_requests request where ${inScope(caller, 'request', query.driverId)}`,
+    sql`select ${requestColumns} from hr_requests request where ${inScope(caller, 'request', query.driverId)}`,
     query,
     {by: ['createdAt', 'id']},
   );
@@ -79,14 +79,9 @@ export async function lockRequest(tx: Db, caller: Caller, id: string) {
   return findRequest(tx, caller, id);
 }
 
-/** Makes one driver's new requests take turns, so that each sees those sent with it. */
-export async function lockRequestsOf(tx: Db, driverId: string) {
-  await tx.run(sql`select pg_advisory_xact_lock(hashtext('requests'), hashtext(${driverId}))`);
-}
-
 export function findByClientId(db: Db, caller: Caller, clientId: string) {
   return db.first<HrRequest>(sql`
-    select ${FIELDS} from hr_requests request
+    select ${requestColumns} from hr_requests request
     where driver_id = ${caller.personId} and client_id = ${clientId}`);
 }
 
@@ -107,7 +102,7 @@ export function insertRequest(db: Db, caller: Caller, request: NewRequest, now: 
   return db.one<HrRequest>(sql`
     insert into hr_requests as request (fleet_id, driver_id, client_id, type, start_date, end_date, reason, created_at)
     values (${caller.fleetId}, ${caller.personId}, ${clientId}, ${type}, ${startDate}, ${endDate}, ${reason}, ${now})
-    returning ${FIELDS}`);
+    returning ${requestColumns}`);
 }
 
 export function saveDecision(
@@ -121,10 +116,10 @@ export function saveDecision(
     update hr_requests request
     set status = ${status}, reviewer_id = ${reviewer.personId}, reviewer_comment = ${comment || null},
       decided_at = ${now}
-    where id = ${id} returning ${FIELDS}`);
+    where id = ${id} returning ${requestColumns}`);
 }
 
 export function saveCancellation(db: Db, id: string, now: Date) {
   return db.one<HrRequest>(sql`
-    update hr_requests request set cancelled_at = ${now} where id = ${id} returning ${FIELDS}`);
+    update hr_requests request set cancelled_at = ${now} where id = ${id} returning ${requestColumns}`);
 }

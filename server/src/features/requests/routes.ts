@@ -1,9 +1,9 @@
 import {routes} from '@vanside/contract';
 import {found} from '../../platform/errors';
 import {handle} from '../../platform/http';
+import {createRequest} from './create';
 import {countApprovals, findRequest, listApprovals, listRequests} from './queries';
-import {sendRequest} from './sending';
-import {cancelRequest, decideRequest} from './settling';
+import {cancelRequest, decideRequest} from './transitions';
 
 export const handlers = [
   handle(routes.listRequests, ({caller, query}, {db}) => listRequests(db, caller, query)),
@@ -17,8 +17,8 @@ export const handlers = [
   ),
 
   handle(routes.createRequest, async ({caller, body, now, response}, {db}) => {
-    const {request, isRepeat} = await db.transaction(tx => sendRequest(tx, caller, body, now));
-    if (isRepeat) response.status(200);
+    const {request, isReplay} = await db.transaction(tx => createRequest(tx, caller, body, now));
+    if (isReplay) response.status(200);
     return request;
   }),
 

@@ -37,6 +37,9 @@ export async function buildDueRouteClauses(db: Db, now: Date): Promise<Sql> {
     join people driver on driver.id = assignment.driver_id
     where assignment.seen_at is null
       and fleet.text_unseen_routes and driver.active and driver.notify_route
+      and not exists (
+        select from absences
+        where absences.driver_id = driver.id and assignment.date between start_date and end_date)
       and assignment.date + assignment.shift_start <= shifts.latest
       and assignment.updated_at <= ${new Date(now.getTime() - DUE_AFTER_CHANGE_MS)}
       and (assignment.date + assignment.shift_start > shifts.earliest

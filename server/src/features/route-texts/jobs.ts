@@ -53,3 +53,11 @@ export function enqueueDueRouteTexts({db, clock}: Pick<Services, 'db' | 'clock'>
     await enqueue(tx, sendRouteTextJob, orders);
   });
 }
+
+/** A periodic scan adds nothing to a route import, and follows changes of toggle and time zone. */
+export const scanDueRoutesJob: Job<unknown> = {
+  name: 'scan-due-routes',
+  schedule: '* * * * *',
+  maxAttempts: 1,
+  run: (_payload, services) => enqueueDueRouteTexts(services),
+};

@@ -1,6 +1,7 @@
 import {MINUTE_MS, routes, type Assignment} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
+import {callOut} from '../../../test/morning';
 import {instantIn} from '../../platform/fleet-time';
 import {enqueueDueRouteTexts} from './jobs';
 
@@ -101,6 +102,7 @@ describe('no text is sent', () => {
 
   test.each<[string, (fleet: Fleet) => Promise<unknown>]>([
     ['the route is seen', ({markSeen, assignment}) => markSeen(assignment)],
+    ['the driver has called out', ({driver}) => callOut(driver, DATE)],
     [
       'the route toggle is off',
       ({driver}) => driver.call(routes.updateMe, {body: {notifyRoute: false}}),

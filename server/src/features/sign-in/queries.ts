@@ -1,12 +1,10 @@
-import {DAY_MS, HOUR_MS, type Role} from '@vanside/contract';
-import {sql, type Db} from '../../platform/db';
+import {HOUR_MS, type Role} from '@vanside/contract';
+import {acquireLock, sql, type Db} from '../../platform/db';
 import {keyedHash} from '../../platform/secrets';
 import {FRESH_ALLOWANCE, type Allowance} from './allowance';
 
 const REFUSALS_PER_ADDRESS = 20;
 const REFUSALS_PER_SERVER = 200;
-// An expired sign-in still marks its phone as known, for a driver back after a season away.
-const KNOWN_PHONE_MS = 180 * DAY_MS;
 
 export interface AllowanceKey {
   phoneHash: string;
@@ -50,7 +48,7 @@ export async function clearSignInLock(db: Db, secret: string, phone: string) {
 
 /** Whether this address may be told that a number is unknown. Unrationed, that would list a roster. */
 export async function spendRefusal(tx: Db, addressHash: string, isUnknown: boolean, now: Date) {
-  await tx.run(sql`select pg_advisory_xact_lock(hashtext('sign-in refusals'))`);
+  await acquireLock(tx, 'sign-in-refusals');
   const spent = await tx.run(sql`
     insert into sign_in_refusals (address_hash, refused_at)
     select ${addressHash}, ${now}
@@ -59,16 +57,4 @@ export async function spendRefusal(tx: Db, addressHash: string, isUnknown: boole
       and count(*) < ${REFUSALS_PER_SERVER}
       and count(*) filter (where address_hash = ${addressHash}) < ${REFUSALS_PER_ADDRESS}`);
   return spent > 0;
-}
-
-export async function forgetOldSignIns(db: Db, now: Date) {
-  const ago = (ms: number) => new Date(now.getTime() - ms);
-  await db.run(sql`delete from sign_in_refusals where refused_at < ${ago(HOUR_MS)}`);
-  await db.run(sql`delete from pin_allowances where touched_at < ${ago(DAY_MS)}`);
-  await db.run(sql`delete from sessions where expires_at < ${ago(KNOWN_PHONE_MS)}`);
-  await db.run(sql`
-    delete from token_pairs pair using sessions session
-    where pair.session_id = session.id and session.expires_at < ${now}
-      and pair.id <> session.current_pair_id
-      and pair.parent_id is distinct from session.current_pair_id`);
 }

@@ -2,19 +2,13 @@ import type {HrRequest, RequestDecision} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
 import type {Db} from '../../platform/db';
 import {conflict, forbidden, found} from '../../platform/errors';
-import {hrAnd} from '../../platform/live';
-import {markSubjectRead} from '../notifications';
-import {announceCancelled, announceDecided} from './announcements';
+import {notifyRequestCancelled, notifyRequestDecided} from './notifications';
 import {lockRequest, saveCancellation, saveDecision} from './queries';
 
-function refuseIfDecided({status, reviewerId, reviewerName}: HrRequest, caller: Caller) {
+function assertUndecided({status, reviewerId, reviewerName}: HrRequest, caller: Caller) {
   if (status === 'Pending') return;
   const reviewer = reviewerId === caller.personId ? 'You' : reviewerName;
   throw conflict('already_decided', `${reviewer} already ${status.toLowerCase()} this request.`);
-}
-
-function markHrNotificationsRead(tx: Db, fleetId: string, requestId: string, now: Date) {
-  return markSubjectRead(tx, hrAnd(fleetId), {subject: 'request', subjectId: requestId}, now);
 }
 
 export async function decideRequest(
@@ -29,11 +23,10 @@ export async function decideRequest(
   if (request.driverId === reviewer.personId) throw forbidden("You can't decide your own request.");
   if (request.cancelledAt)
     throw conflict('cancelled', `${request.driverName} cancelled this request.`);
-  refuseIfDecided(request, reviewer);
+  assertUndecided(request, reviewer);
 
   const decided = await saveDecision(tx, reviewer, id, decision, now);
-  await markHrNotificationsRead(tx, reviewer.fleetId, id, now);
-  await announceDecided(tx, reviewer.fleetId, decided, now);
+  await notifyRequestDecided(tx, reviewer.fleetId, decided, now);
   return decided;
 }
 
@@ -45,10 +38,9 @@ export async function cancelRequest(
 ): Promise<HrRequest> {
   const request = found(await lockRequest(tx, driver, id), 'request');
   if (request.cancelledAt) return request;
-  refuseIfDecided(request, driver);
+  assertUndecided(request, driver);
 
   const cancelled = await saveCancellation(tx, id, now);
-  await markHrNotificationsRead(tx, driver.fleetId, id, now);
-  await announceCancelled(tx, driver.fleetId, cancelled, now);
+  await notifyRequestCancelled(tx, driver.fleetId, cancelled, now);
   return cancelled;
 }

@@ -4,24 +4,37 @@ import {instantIn} from '../../platform/fleet-time';
 import {enqueue, type Job} from '../../platform/jobs';
 import {only} from '../../platform/live';
 import {markSubjectRead, notify} from '../notifications';
-import {AWAITS_SIGNATURE} from './queries';
+import {awaitsSignature} from './queries';
 import type {Act} from './trail';
 
 const REMINDER_TIME = '09:00';
 
 // These show on a lock screen, so none says what kind of document it is.
-const WORDS = {
+const NOTICE_TEXTS = {
   issued: {title: 'Document to sign', body: 'A document is waiting for your signature.'},
   nearlyDue: {title: 'Document due soon', body: 'A document still needs your signature.'},
   withdrawn: {title: 'Document withdrawn', body: 'You no longer need to sign it.'},
 };
 
-type Addressed = Pick<IssuedDocument, 'id' | 'driverId'>;
+type DocumentReference = Pick<IssuedDocument, 'id' | 'driverId'>;
 
-export function tellDriver(tx: Db, {id, driverId}: Addressed, news: keyof typeof WORDS, now: Date) {
+export function notifyDriver(
+  tx: Db,
+  {id, driverId}: DocumentReference,
+  event: keyof typeof NOTICE_TEXTS,
+  now: Date,
+) {
   return notify(
     tx,
-    [{...WORDS[news], personId: driverId, kind: 'document', subject: 'document', subjectId: id}],
+    [
+      {
+        ...NOTICE_TEXTS[event],
+        personId: driverId,
+        kind: 'document',
+        subject: 'document',
+        subjectId: id,
+      },
+    ],
     now,
   );
 }
@@ -31,16 +44,16 @@ export function markNotificationsRead(tx: Db, {id, driverId}: IssuedDocument, no
   return markSubjectRead(tx, only(driverId), {subject: 'document', subjectId: id}, now);
 }
 
-export const remindOfDueDate: Job<{documentId: string}> = {
-  name: 'remind-of-document',
+export const sendDueReminderJob: Job<{documentId: string}> = {
+  name: 'send-due-reminder',
   run: ({documentId}, {db, clock}) =>
     db.transaction(async tx => {
       const now = clock();
-      const document = await tx.first<Addressed>(sql`
+      const document = await tx.first<DocumentReference>(sql`
         update documents set reminded_at = ${now}
-        where id = ${documentId} and reminded_at is null and ${AWAITS_SIGNATURE}
+        where id = ${documentId} and reminded_at is null and ${awaitsSignature}
         returning id, driver_id`);
-      if (document) await tellDriver(tx, document, 'nearlyDue', now);
+      if (document) await notifyDriver(tx, document, 'nearlyDue', now);
     }),
 };
 
@@ -52,5 +65,5 @@ export async function scheduleReminder(
   dueDate: string,
 ) {
   const runAt = instantIn(caller.timezone, {date: addDays(dueDate, -1), time: REMINDER_TIME});
-  if (runAt > now) await enqueue(tx, remindOfDueDate, [{payload: {documentId}, runAt}]);
+  if (runAt > now) await enqueue(tx, sendDueReminderJob, [{payload: {documentId}, runAt}]);
 }

@@ -1,18 +1,20 @@
-import type {PushMessage} from '@vanside/contract';
+import {DAY_MS, type PushMessage} from '@vanside/contract';
+import {chunk} from 'es-toolkit';
 import {sql, type Db} from '../../platform/db';
 import {enqueue, type Job} from '../../platform/jobs';
-import {IS_DELIVERABLE, MESSAGE_COLUMNS} from './queries';
+import {isDeliverable, messageColumns} from './queries';
 
 /** Notifications per job, which are sent concurrently. */
 const BATCH_SIZE = 25;
+const RETENTION_MS = 30 * DAY_MS;
 
 /** Rechecks each recipient at send time: the toggle, token or session may have changed. */
 function selectPendingPushes(db: Db, notificationIds: string[], now: Date) {
   return db.all<PushMessage & {token: string}>(sql`
-    select ${MESSAGE_COLUMNS}, person.push_token as token
+    select ${messageColumns}, person.push_token as token
     from notifications notification join people person on person.id = notification.person_id
     where notification.id = any(${notificationIds})
-      and notification.pushed_at is null and notification.read_at is null and ${IS_DELIVERABLE}
+      and notification.pushed_at is null and notification.read_at is null and ${isDeliverable}
       and exists (
         select from sessions
         where person_id = person.id and push_token = person.push_token and expires_at > ${now})`);
@@ -48,9 +50,15 @@ export const sendPushesJob: Job<{notificationIds: string[]}> = {
 };
 
 export function enqueuePushes(tx: Db, notificationIds: string[]) {
-  const orders = [];
-  for (let start = 0; start < notificationIds.length; start += BATCH_SIZE) {
-    orders.push({payload: {notificationIds: notificationIds.slice(start, start + BATCH_SIZE)}});
-  }
+  const orders = chunk(notificationIds, BATCH_SIZE).map(ids => ({payload: {notificationIds: ids}}));
   return enqueue(tx, sendPushesJob, orders);
 }
+
+export const deleteExpiredNotificationsJob: Job<unknown> = {
+  name: 'delete-expired-notifications',
+  schedule: '23 9 * * *',
+  async run(_payload, {db, clock}) {
+    const cutoff = new Date(clock().getTime() - RETENTION_MS);
+    await db.run(sql`delete from notifications where created_at < ${cutoff}`);
+  },
+};
