@@ -11,6 +11,12 @@ export async function pressText(text: string | RegExp) {
   await advanceTime(500);
 }
 
+/** As `pressText`, for the control with this accessibility `label`. */
+export async function pressLabel(label: string | RegExp) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+  await advanceTime(500);
+}
+
 export async function fillField(label: string, value: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), value);
 }

@@ -1,5 +1,6 @@
 import type {Device} from '@/shared/device';
 import {features} from './features';
+import {refetchOfflineQueries} from './offlineQueries';
 import {sharedAuthOf} from './sharedAuth';
 
 /** Sends queued work and lets each feature catch up, whether or not the app is on screen. */
@@ -11,6 +12,7 @@ export async function runBackgroundSync(device: Device): Promise<void> {
     if (state.status !== 'signed-in') return;
     await Promise.allSettled([
       state.session.outbox.flush(),
+      refetchOfflineQueries(state.session),
       ...features.map(async feature => feature.syncInBackground?.(state.session, device)),
     ]);
   } finally {

@@ -7,6 +7,7 @@ import {SignInScreen} from '@/features/sign-in';
 import {SessionContext, useMe} from '@/shared/auth';
 import {TABS_SCREEN} from '@/shared/navigation';
 import {features} from '../features';
+import {useOfflineQueries} from '../offlineQueries';
 import {layoutOf} from './layouts';
 import {TabBar} from './TabBar';
 
@@ -31,6 +32,7 @@ function SignedOutScreens() {
 function SignedInScreens() {
   const {role} = useMe();
   const {tabs, screens} = useMemo(() => layoutOf(role), [role]);
+  useOfflineQueries();
 
   return (
     <>

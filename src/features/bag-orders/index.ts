@@ -1,7 +1,7 @@
-import {DRIVERS, STAFF} from '@vanside/contract';
+import {DRIVERS, STAFF, routes} from '@vanside/contract';
+import {defineOfflineRead} from '@/shared/api';
 import type {Feature} from '@/shared/navigation';
 import {bagOrderCourier} from './model/courier';
-import {KeepBagTypesAtHand} from './model/useBagTypes';
 import {useOpenOrderCount} from './model/useOpenOrders';
 import {BagOrderScreen} from './ui/order/BagOrderScreen';
 import {BagOrdersPanel} from './ui/review/BagOrdersPanel';
@@ -28,5 +28,5 @@ export const bagOrders: Feature = {
     },
   },
   couriers: {'bag-order': bagOrderCourier},
-  WhileSignedIn: KeepBagTypesAtHand,
+  offlineQueries: [defineOfflineRead(routes.listBagTypes)],
 };

@@ -1,7 +1,7 @@
 import {ROLES, STAFF, type DocumentKind} from '@vanside/contract';
 import FilePen from 'lucide-react-native/icons/file-pen-line';
 import type {Feature} from '@/shared/navigation';
-import {DocumentPrefetcher, prefetchOwnDocuments} from './model/ownDocuments';
+import {ownDocumentsQuery} from './model/ownDocuments';
 import {readReceiptSender} from './model/readReceipt';
 import {DocumentListScreen} from './ui/DocumentListScreen';
 import {DocumentScreen} from './ui/DocumentScreen';
@@ -24,6 +24,5 @@ export const documents: Feature = {
     IssueDocument: {component: IssueDocumentScreen, roles: STAFF},
   },
   couriers: {'document-read-receipt': readReceiptSender},
-  WhileSignedIn: DocumentPrefetcher,
-  syncInBackground: prefetchOwnDocuments,
+  offlineQueries: [ownDocumentsQuery],
 };

@@ -1,8 +1,8 @@
-import {DRIVERS, ROLES} from '@vanside/contract';
+import {DRIVERS, ROLES, routes} from '@vanside/contract';
+import {defineOfflineRead} from '@/shared/api';
 import type {Feature} from '@/shared/navigation';
 import {inspectionCourier} from './model/courier';
 import {useOpenInspectionCount} from './model/useFailedInspections';
-import {KeepVansAtHand} from './model/useVan';
 import {InspectionHistoryScreen} from './ui/InspectionHistoryScreen';
 import {InspectionReportScreen} from './ui/InspectionReportScreen';
 import {InspectionScreen} from './ui/InspectionScreen';
@@ -31,5 +31,5 @@ export const inspections: Feature = {
     },
   },
   couriers: {inspection: inspectionCourier},
-  WhileSignedIn: KeepVansAtHand,
+  offlineQueries: [defineOfflineRead(routes.listVans)],
 };

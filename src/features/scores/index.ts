@@ -1,9 +1,9 @@
-import {STAFF} from '@vanside/contract';
+import {STAFF, routes} from '@vanside/contract';
 import Gauge from 'lucide-react-native/icons/gauge';
+import {defineOfflinePages} from '@/shared/api';
 import type {Feature} from '@/shared/navigation';
 import {DriverScoreScreen} from './ui/DriverScoreScreen';
 import {FleetWeekPanel} from './ui/FleetWeekPanel';
-import {ScorePrefetcher} from './ui/ScorePrefetcher';
 import {ScoreScreen} from './ui/ScoreScreen';
 
 declare module '@/shared/navigation/screens' {
@@ -17,5 +17,5 @@ export const scores: Feature = {
   tabs: {Score: {component: ScoreScreen, icon: Gauge}},
   screens: {DriverScore: {component: DriverScoreScreen, roles: STAFF}},
   reviewPanels: {scores: {label: 'Scores', noun: 'score', component: FleetWeekPanel}},
-  WhileSignedIn: ScorePrefetcher,
+  offlineQueries: [defineOfflinePages(routes.listScores)],
 };

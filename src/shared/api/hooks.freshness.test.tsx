@@ -6,8 +6,10 @@ import {useForm} from 'react-hook-form';
 import {object} from 'yup';
 import {SessionContext} from '@/shared/auth';
 import {ShownContext} from '@/shared/navigation/shown';
+import {refusal} from '../../../test/scripted-server';
 import {answerMe, heldBack, sessionOf, startAuth} from '../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../test/test-phone';
+import {advanceTime} from '../../../test/user-actions';
 import {ApiError, readOptions, showErrorOnForm, updateCached, usePages, useRead, useWrite} from '.';
 
 const common = {summary: '', access: ROLES, topics: ['bag-orders']} as const;
@@ -26,7 +28,6 @@ const listBins = route({
   response: pageOf(aNumber),
 });
 
-const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 const useBags = () => useRead(getStock).data?.bags;
 
 let phone: TestPhone;
@@ -47,7 +48,7 @@ async function mount<Result>(useHook: () => Result) {
   );
   const {result, rerender, unmount} = renderHook(useHook, {wrapper});
   const firstDrawn = result.current;
-  await pass();
+  await advanceTime(100);
 
   return {
     session,
@@ -77,11 +78,11 @@ describe('a read', () => {
     const before = fetches();
     phone.server.answer(getStock, {bags: 2});
     announce('scores');
-    await pass();
+    await advanceTime(100);
     expect(result.current).toBe(1);
 
     for (let change = 0; change < 20; change++) announce('bag-orders');
-    await pass();
+    await advanceTime(100);
     expect([result.current, fetches() - before]).toEqual([2, 1]);
   });
 
@@ -91,17 +92,34 @@ describe('a read', () => {
     const {result} = await mount(useBags);
     phone.server.answer(getStock, {bags: 2});
     announce('bag-orders');
-    await pass();
+    await advanceTime(100);
     stale.release({bags: 1});
-    await pass();
+    await advanceTime(100);
     expect(result.current).toBe(2);
+  });
+
+  it('drops its cached response once the record is deleted', async () => {
+    const {result} = await mount(useBags);
+    const error = {code: 'not_found', message: 'Not found.'};
+    phone.server.answer(getStock, refusal(404, error.message, {error}));
+    announce('bag-orders');
+    await advanceTime(100);
+    expect(result.current).toBeUndefined();
+  });
+
+  it("keeps its cached response after a 404 that is not the server's", async () => {
+    const {result} = await mount(useBags);
+    phone.server.answer(getStock, refusal(404, 'No upstream.'));
+    announce('bag-orders');
+    await advanceTime(100);
+    expect(result.current).toBe(1);
   });
 
   it('catches up after a gap in the socket', async () => {
     const {result} = await mount(useBags);
     phone.server.dropSockets();
     phone.server.answer(getStock, {bags: 2});
-    await pass(1_100);
+    await advanceTime(1_100);
     expect(result.current).toBe(2);
   });
 
@@ -111,12 +129,12 @@ describe('a read', () => {
     setShown(false);
     phone.server.answer(getStock, {bags: 2});
     announce('bag-orders');
-    await pass();
+    await advanceTime(100);
     updateCached(session.queryClient, readOptions(session.api, getStock), () => ({bags: 9}));
     expect(fetches()).toBe(before);
 
     setShown(true);
-    await pass();
+    await advanceTime(100);
     expect(result.current).toBe(2);
   });
 
@@ -125,10 +143,10 @@ describe('a read', () => {
     const stale = heldBack<{bags: number}>();
     phone.server.answer(getStock, () => stale.promise);
     announce('bag-orders');
-    await pass();
+    await advanceTime(100);
     updateCached(session.queryClient, readOptions(session.api, getStock), () => ({bags: 9}));
     stale.release({bags: 1});
-    await pass();
+    await advanceTime(100);
     expect(result.current).toBe(9);
   });
 });
@@ -148,13 +166,13 @@ describe('a warm start', () => {
     const {firstDrawn, result, socket, before} = await restart();
     expect(firstDrawn).toBe(1);
     socket?.onMessage(JSON.stringify({type: 'ready', data: {now: new Date().toISOString()}}));
-    await pass(5_000);
+    await advanceTime(5_000);
     expect([result.current, fetches() - before]).toEqual([2, 1]);
   });
 
   it('does not wait long for a socket that hangs', async () => {
     const {result} = await restart();
-    await pass(2_000);
+    await advanceTime(2_000);
     expect(result.current).toBe(2);
   });
 });
@@ -167,7 +185,7 @@ it('pages through a list by its cursor', async () => {
   );
   const {result} = await mount(() => usePages(listBins));
   await act(() => result.current.fetchNextPage());
-  await pass();
+  await advanceTime(100);
   expect(result.current).toMatchObject({items: [1, 2, 3], hasNextPage: false});
 });
 
@@ -178,7 +196,7 @@ describe('a write', () => {
     const {result} = await mount(useRestock);
     phone.server.answer(restock, () => phone.server.answer(getStock, {bags: 50}));
     act(() => result.current.mutate({}));
-    await pass();
+    await advanceTime(100);
     expect(result.current.bags).toBe(50);
   });
 
@@ -186,11 +204,11 @@ describe('a write', () => {
     const {result} = await mount(useRestock);
     phone.server.setOnline(false);
     act(() => result.current.mutate({}));
-    await pass(1);
+    await advanceTime(1);
     expect(result.current.error?.message).toMatch(/^Restocking needs a connection\./);
 
     phone.server.setOnline(true);
-    await pass(5_000);
+    await advanceTime(5_000);
     expect(phone.server.requestsTo(restock)).toEqual([]);
   });
 

@@ -1,6 +1,8 @@
 export {ApiError, hasStatus, messageOf} from './ApiError';
 export type {Api} from './client';
 export * from './formErrors';
+export * from './listFallback';
+export * from './offlineQueries';
 export {cachingOf, pagesOptions, readOptions, updateCached} from './reads';
 export * from './useRead';
 export * from './useWrite';

@@ -119,8 +119,9 @@ export async function persistCache(
   }).catch(() => {});
 
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {
-    const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (hasNewData || event.type === 'removed') timer ??= setTimeout(save, SAVE_EVERY_MS);
+    const hasDataChanged =
+      event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
+    if (hasDataChanged || event.type === 'removed') timer ??= setTimeout(save, SAVE_EVERY_MS);
   });
 
   return () => {

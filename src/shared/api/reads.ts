@@ -15,6 +15,7 @@ import {
   type Topic,
 } from '@vanside/contract';
 import type {InferType, Schema} from 'yup';
+import {ApiError} from './ApiError';
 import type {Api} from './client';
 
 declare module '@tanstack/react-query' {
@@ -46,7 +47,17 @@ export function cachingOf({topics = []}: Route, persist = true) {
 export function readOptions<R extends Route>(api: Api, route: R, input?: RouteInput<R>) {
   return queryOptions<RouteResponse<R>>({
     queryKey: [route.path, 'read', input ?? {}],
-    queryFn: () => api.call(route, input),
+    async queryFn({client, queryKey}) {
+      try {
+        return await api.call(route, input);
+      } catch (error) {
+        // Other errors keep the cached response. A deleted record must leave the screen and the disk.
+        if (error instanceof ApiError && error.code === 'not_found') {
+          client.getQueryCache().find({queryKey})?.setState({data: undefined});
+        }
+        throw error;
+      }
+    },
     ...cachingOf(route),
   });
 }

@@ -5,7 +5,6 @@ export * from './phones';
 export {storedValues} from './storage';
 export * from './useDebounced';
 export * from './useFleetClock';
-export * from './useKeptUri';
 export * from './useOnForeground';
 export * from './usePermission';
 export * from './usePhoneTime';

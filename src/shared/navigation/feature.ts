@@ -1,6 +1,7 @@
 import type {Role} from '@vanside/contract';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ComponentType, ReactNode} from 'react';
+import type {OfflineQuery} from '@/shared/api';
 import type {Session} from '@/shared/auth';
 import type {Device} from '@/shared/device';
 import type {Couriers} from '@/shared/outbox';
@@ -34,6 +35,8 @@ export interface Feature {
   tabs?: {[Name in TabName]?: Tab<Name>};
   reviewPanels?: {[Name in ReviewPanelName]?: ReviewPanel};
   couriers?: Couriers;
+  /** Kept current on a driver's phone, in the background too, for reading offline. */
+  offlineQueries?: OfflineQuery[];
   /** Mounted beside the screens for as long as someone is signed in. */
   WhileSignedIn?: ComponentType;
   /** Runs when the phone wakes the app in the background, possibly with nothing mounted. */

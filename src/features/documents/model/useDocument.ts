@@ -1,21 +1,10 @@
-import {
-  isAwaitingSignature,
-  routes,
-  type DocumentRecord,
-  type IssuedDocument,
-} from '@vanside/contract';
+import {isAwaitingSignature, routes, type IssuedDocument} from '@vanside/contract';
 import {useState} from 'react';
-import {hasStatus, useRead} from '@/shared/api';
-import {findCachedListItem} from '@/shared/api/findCachedListItem';
+import {applyListFallback, findCachedListItem, useRead} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
 import {useOfflineReadReceipt} from './readReceipt';
 
 export type DocumentAction = 'sign' | 'decline' | 'withdraw';
-
-/** True when the list has seen a signature or withdrawal that the cached `record` has not. */
-function isRecordOutdated(record: DocumentRecord, listItem?: IssuedDocument) {
-  return !!listItem && isAwaitingSignature(record) && !isAwaitingSignature(listItem);
-}
 
 function getAvailableActions(document: IssuedDocument, isDriver: boolean): DocumentAction[] {
   if (!isAwaitingSignature(document)) return [];
@@ -26,17 +15,19 @@ function getAvailableActions(document: IssuedDocument, isDriver: boolean): Docum
 export function useDocument(id: string) {
   const {queryClient} = useSession();
   const isDriver = useMe().role === 'Driver';
-  const query = useRead(routes.getDocument, {params: {id}});
+  const query = applyListFallback(
+    useRead(routes.getDocument, {params: {id}}),
+    findCachedListItem(queryClient, routes.listDocuments, id),
+    isAwaitingSignature,
+  );
   const [selectedAction, setSelectedAction] = useState<DocumentAction>();
 
-  const listItem = findCachedListItem(queryClient, routes.listDocuments, id);
-  const record = query.data && !isRecordOutdated(query.data, listItem) ? query.data : undefined;
-  const document = hasStatus(query.error, 404) ? undefined : (record ?? listItem);
+  const {data: document, detail: record} = query;
   const actions = document ? getAvailableActions(document, isDriver) : [];
   useOfflineReadReceipt(id, actions.includes('sign') && !document?.openedAt);
 
   return {
-    query: {...query, data: document},
+    query,
     /** Adds `trail` and `sealMatches`. Undefined while only the list item is available. */
     record,
     isDriver,

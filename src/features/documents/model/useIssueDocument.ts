@@ -28,7 +28,7 @@ export function useIssueDocument({
   });
   const {control} = form;
   // One draft for each set of params, so that an unrelated draft never replaces prefilled values.
-  const {clientId, clearDraft} = useFormDraft(form, ['document', driverId, body].join('/'));
+  const {clientId, clearDraft} = useFormDraft(form, ['document', driverId, kind, body].join('/'));
   const isPlan = useWatch({control, name: 'kind'}) === 'CorrectiveAction';
   const bodyHint = getPlaceholderMessage(useWatch({control, name: 'body'}));
 

@@ -1,7 +1,7 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import type {QueuedInspection} from '@/entities/inspection';
 import {useDraft, useSession} from '@/shared/auth';
-import {useFleetClock, type KeptFile} from '@/shared/lib';
+import {useFleetClock, useNow, type KeptFile} from '@/shared/lib';
 import {checklistOf} from './courier';
 import {isDraftExpired} from './draftExpiry';
 import type {Answers} from './form';
@@ -12,7 +12,8 @@ export type InspectionDraft = ReturnType<typeof useInspectionDraft>;
 export function useInspectionDraft() {
   const {files, outbox} = useSession();
   const clock = useFleetClock();
-  const [openedAt] = useState(clock.now);
+  // Updated while mounted, so that a form left open overnight expires too.
+  const now = useNow();
   const {draft, setDraft, clearDraft, isLoaded} = useDraft<{
     answers: Answers;
     savedAt: number;
@@ -48,7 +49,7 @@ export function useInspectionDraft() {
     await outbox.discard(rejected.clientId);
   }
 
-  const isExpired = !!draft && isDraftExpired(draft.savedAt, openedAt, clock);
+  const isExpired = !!draft && isDraftExpired(draft.savedAt, now, clock);
   const clearExpiredDraft = useEffectEvent(clear);
   useEffect(() => {
     if (isExpired) clearExpiredDraft();

@@ -1,19 +1,13 @@
-import {
-  ITEM_LABELS,
-  isStaff,
-  routes,
-  type Inspection,
-  type InspectionItem,
-} from '@vanside/contract';
+import {ITEM_LABELS, isStaff, type Inspection, type InspectionItem} from '@vanside/contract';
 import {useState, type ReactNode} from 'react';
 import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
-import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {useFleetClock, useToday} from '@/shared/lib';
 import {useNavigate, type ScreenParams} from '@/shared/navigation';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
+import {useInspection} from '../model/useInspection';
 import type {ReportedDefect} from '../model/useResolveDefect';
 import {vanInWords} from '../model/words';
 import {DefectOutcome} from './report/DefectOutcome';
@@ -74,7 +68,7 @@ export function InspectionReportScreen({
   id,
   actions,
 }: ScreenParams['InspectionReport'] & {actions?: ReactNode}) {
-  const report = useRead(routes.getInspection, {params: {id}});
+  const report = useInspection(id);
   const clock = useFleetClock();
   const {data} = report;
 

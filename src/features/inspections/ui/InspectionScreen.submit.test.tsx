@@ -1,5 +1,5 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
-import {ITEM_LABELS, MINUTE_MS, routes} from '@vanside/contract';
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {DAY_MS, ITEM_LABELS, MINUTE_MS, routes} from '@vanside/contract';
 import {
   INSPECTION_DATE,
   PERFORMED_AT,
@@ -10,30 +10,29 @@ import {renderApp} from '../../../../test/render-app';
 import {refusal} from '../../../../test/scripted-server';
 import {answerMe, testMe} from '../../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../../test/test-phone';
+import {
+  advanceTime,
+  fillField,
+  pressLabel,
+  pressText,
+  setOnline,
+} from '../../../../test/user-actions';
 
 let phone: TestPhone;
 
-const advanceTime = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const getSubmittedBodies = () =>
   phone.server.requestsTo(routes.submitInspection).map(({body}) => body);
 
-/** Also advances past the double-tap lock of a button. */
-async function pressControl(label: string) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-  await advanceTime(500);
-}
-
 async function fillPassingForm(odometer = '48312') {
-  await pressControl('Start inspection');
-  await fireEventAsync.changeText(screen.getByLabelText('Odometer (mi)'), odometer);
-  for (const label of Object.values(ITEM_LABELS)) await pressControl(`${label}: Pass`);
+  await pressLabel('Start inspection');
+  await fillField('Odometer (mi)', odometer);
+  for (const label of Object.values(ITEM_LABELS)) await pressLabel(`${label}: Pass`);
 }
 
 async function failMirrorsWithPhoto() {
-  await pressControl('Mirrors: Fail');
-  await fireEventAsync.changeText(screen.getByLabelText('Mirrors note'), 'Cracked');
-  for (const label of ['Add photo of mirrors', 'Take photo', 'Use photo'])
-    await pressControl(label);
+  await pressLabel('Mirrors: Fail');
+  await fillField('Mirrors note', 'Cracked');
+  for (const label of ['Add photo of mirrors', 'Take photo', 'Use photo']) await pressLabel(label);
 }
 
 beforeEach(() => {
@@ -53,14 +52,14 @@ it('reports 23:55 for an inspection synced at 00:10, and shows the new day as Du
   );
   await renderApp(phone);
   await fillPassingForm();
-  await act(async () => phone.server.setOnline(false));
-  await pressControl('Submit inspection');
+  await setOnline(phone, false);
+  await pressLabel('Submit inspection');
   expect(screen.getByText('Done')).toBeOnTheScreen();
 
   await advanceTime(15 * MINUTE_MS);
   expect(screen.getByText('Due')).toBeOnTheScreen();
   phone.server.answer(routes.getToday, buildEmptyToday('2027-01-08'));
-  await act(async () => phone.server.setOnline(true));
+  await setOnline(phone, true);
   await advanceTime(1000);
 
   const performedAt = expect.stringMatching(/^2027-01-07T09:55.*Z$/);
@@ -73,14 +72,37 @@ it("submits a reading below the van's last only after confirmation", async () =>
   phone.server.answer(routes.listVans, {items: [van]});
   await renderApp(phone);
   await fillPassingForm('48200');
-  await pressControl('Choose van');
-  await pressControl('V-218');
+  await pressLabel('Choose van');
+  await pressLabel('V-218');
 
-  await pressControl('Submit inspection');
+  await pressLabel('Submit inspection');
   expect(getSubmittedBodies()).toEqual([]);
 
-  await pressControl("Yes, it's right");
+  await pressLabel("Yes, it's right");
   expect(getSubmittedBodies()).toMatchObject([{vanId: 'V-218', odometer: 48_200}]);
+});
+
+it('clears a form that was left open overnight', async () => {
+  await renderApp(phone);
+  await fillPassingForm();
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText('0 of 6 checked')).toBeOnTheScreen();
+});
+
+it('opens a past inspection offline from the cached history', async () => {
+  const items = [buildInspection({date: '2027-01-06'})];
+  phone.server.answer(routes.listInspections, {items, nextCursor: null});
+  await renderApp(phone);
+  await pressLabel('Start inspection');
+  await pressLabel('Past inspections');
+  await setOnline(phone, false);
+
+  await pressText('Yesterday');
+
+  expect(screen.getByText('All passed')).toBeOnTheScreen();
 });
 
 describe('location', () => {
@@ -89,7 +111,7 @@ describe('location', () => {
     await fillPassingForm();
     expect(phone.device.locate).not.toHaveBeenCalled();
 
-    await pressControl('Submit inspection');
+    await pressLabel('Submit inspection');
     expect(getSubmittedBodies()).toMatchObject([{location: {latitude: 47.41}}]);
   });
 
@@ -97,7 +119,7 @@ describe('location', () => {
     phone.permissions.location = 'askable';
     await renderApp(phone);
     await fillPassingForm();
-    await pressControl('Submit inspection');
+    await pressLabel('Submit inspection');
 
     expect(phone.device.locate).not.toHaveBeenCalled();
     expect(getSubmittedBodies()).toMatchObject([{location: null}]);
@@ -117,8 +139,8 @@ describe('location', () => {
 it('explains a denied camera and links to settings', async () => {
   phone.permissions.camera = 'denied';
   await renderApp(phone);
-  await pressControl('Start inspection');
-  await pressControl('Mirrors: Fail');
+  await pressLabel('Start inspection');
+  await pressLabel('Mirrors: Fail');
 
   expect(screen.getByText(/^A failed item needs a photo/)).toBeOnTheScreen();
   await fireEventAsync.press(screen.getByText('Open settings'));
@@ -129,10 +151,10 @@ it('deletes the photo of a Fail that was changed to Pass, without uploading it',
   await renderApp(phone);
   await fillPassingForm();
   await failMirrorsWithPhoto();
-  await pressControl('Mirrors: Pass');
+  await pressLabel('Mirrors: Pass');
   expect(phone.files.size).toBe(1);
 
-  await pressControl('Submit inspection');
+  await pressLabel('Submit inspection');
   expect(phone.server.requestsTo(routes.uploadMedia)).toEqual([]);
   expect(phone.files.size).toBe(0);
 });
@@ -142,12 +164,12 @@ it('restores a rejected inspection to the form, from which it can be sent again'
   await renderApp(phone);
   await fillPassingForm();
   await failMirrorsWithPhoto();
-  await pressControl('Submit inspection');
+  await pressLabel('Submit inspection');
 
   phone.server.answer(routes.uploadMedia, {key: 'key-1'});
   await fireEventAsync.press(screen.getByText('That photo is too large.'));
-  await pressControl('Edit and send again');
-  await pressControl('Submit inspection');
+  await pressLabel('Edit and send again');
+  await pressLabel('Submit inspection');
 
   const mirrors = {item: 'mirrors', result: 'Fail', note: 'Cracked', photoKeys: ['key-1']};
   expect(getSubmittedBodies()).toMatchObject([{items: expect.arrayContaining([mirrors])}]);

@@ -2,8 +2,7 @@ import {awaitsDecision, routes} from '@vanside/contract';
 import {useState} from 'react';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
-import {hasStatus, useRead, useWrite} from '@/shared/api';
-import {findCachedListItem} from '@/shared/api/findCachedListItem';
+import {applyListFallback, findCachedListItem, useRead, useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
 import type {DraftDecision} from './useDecisionForm';
 
@@ -14,13 +13,13 @@ export function useRequest(id: string) {
   const showToast = useToast();
   const [decision, setDecision] = useState<DraftDecision>();
 
-  const query = useRead(routes.getRequest, {params: {id}});
-  const listItem = findCachedListItem(
-    queryClient,
-    isDriver ? routes.listRequests : routes.listApprovals,
-    id,
+  const listRoute = isDriver ? routes.listRequests : routes.listApprovals;
+  const query = applyListFallback(
+    useRead(routes.getRequest, {params: {id}}),
+    findCachedListItem(queryClient, listRoute, id),
+    awaitsDecision,
   );
-  const request = hasStatus(query.error, 404) ? undefined : (query.data ?? listItem);
+  const request = query.data;
 
   const cancellation = useWrite(routes.cancelRequest, {
     action: 'Cancelling',
@@ -40,9 +39,9 @@ export function useRequest(id: string) {
   }
 
   return {
-    query: {...query, data: request},
+    query,
     pendingRequest: request && awaitsDecision(request) ? request : undefined,
-    othersOff: isDriver ? undefined : query.data?.othersOff,
+    othersOff: isDriver ? undefined : query.detail?.othersOff,
     isDriver,
     decision,
     setDecision,
