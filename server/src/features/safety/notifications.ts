@@ -1,6 +1,6 @@
 import {countOf, dateInWords, type SafetyEvent} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import type {Db} from '../../platform/db';
 import type {Audience} from '../../platform/live';
 import {markSubjectRead, notify, notifyStaff} from '../notifications';
 
@@ -12,16 +12,13 @@ const SAFETY_NOTICE = {kind: 'safety', subject: 'safety-event'} as const;
 
 const formatEventDate = ({date}: EventReference) => dateInWords(date, 'ddd, MMM D');
 
-/** Sends each active driver one notification for all their `events`. Returns those drivers' ids. */
+/** Sends each driver one notification for all their `events`. Returns those drivers' ids. */
 export async function notifyNewEvents(tx: Db, events: EventReference[], now: Date) {
   const groupsByDriverId = new Map<string, {event: EventReference; eventCount: number}>();
   for (const event of events) {
     const eventCount = (groupsByDriverId.get(event.driverId)?.eventCount ?? 0) + 1;
     groupsByDriverId.set(event.driverId, {event, eventCount});
   }
-  const inactiveDrivers = await tx.all<{id: string}>(sql`
-    select id from people where id = any(${[...groupsByDriverId.keys()]}) and not active`);
-  for (const {id} of inactiveDrivers) groupsByDriverId.delete(id);
 
   const notices = [...groupsByDriverId.values()].map(({event, eventCount}) => ({
     ...SAFETY_NOTICE,

@@ -1,0 +1,54 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {dateField, newSafetyEventBody, routes, timeField} from '@vanside/contract';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useToast} from '@/components/ui/toast';
+import {hasStatus, showErrorOnForm, useWrite} from '@/shared/api';
+import {newId, useFleetClock} from '@/shared/lib';
+
+const formSchema = newSafetyEventBody.omit(['clientId', 'occurredAt']).shape({
+  date: dateField('The day').required('Choose the day.'),
+  time: timeField('The time').required('Choose the time.'),
+});
+
+export function useNewEventForm(driverId: string | undefined, onSaved: () => void) {
+  const clock = useFleetClock();
+  const showToast = useToast();
+  // One id for every submit of this form, so that a retry after a lost response is idempotent.
+  const [clientId] = useState(newId);
+  const form = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: {
+      driverId,
+      type: '',
+      severity: 'Medium',
+      description: '',
+      affectsScore: true,
+      ...clock.wallTime(clock.now()),
+    },
+  });
+  const mutation = useWrite(routes.createSafetyEvent, {
+    action: 'Logging an event',
+    onError(error) {
+      const timeError = hasStatus(error, 400) && error.fields.occurredAt;
+      if (timeError) form.setError('time', {message: timeError}, {shouldFocus: true});
+      else showErrorOnForm(form, error);
+    },
+    onSuccess({driverName}) {
+      showToast(`Event logged for ${driverName}`);
+      onSaved();
+    },
+  });
+
+  return {
+    control: form.control,
+    today: clock.today,
+    isDirty: form.formState.isDirty,
+    errorMessage: form.formState.errors.root?.message,
+    isSaving: mutation.isPending,
+    submitForm: form.handleSubmit(({date, time, ...fields}) => {
+      const occurredAt = new Date(clock.instantOf({date, time})).toISOString();
+      mutation.mutate({body: {...fields, clientId, occurredAt}});
+    }),
+  };
+}

@@ -1,0 +1,65 @@
+import {canReviewSafetyEvent, type SafetyEventDetail} from '@vanside/contract';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Banner} from '@/components/ui/banner';
+import {Button} from '@/components/ui/button';
+import {Chip, ChipRow} from '@/components/ui/chip';
+import {Sheet} from '@/components/ui/sheet';
+import {TextField} from '@/shared/ui/fields';
+import {useDisputeForm} from '../../model/useDisputeForm';
+import {useReviewEvent} from '../../model/useReviewEvent';
+
+const SUGGESTED_REASONS = [
+  'Someone cut me off',
+  'I avoided a hazard',
+  "I wasn't driving",
+  'The camera is wrong',
+];
+
+function DisputeSheet({eventId, onClose}: {eventId: string; onClose: () => void}) {
+  const {control, isDirty, errorMessage, isSaving, appendReason, submitForm} = useDisputeForm(
+    eventId,
+    onClose,
+  );
+  return (
+    <Sheet
+      open
+      title="Dispute this event"
+      description="Tell your side. Dispatch will take another look and answer you here."
+      dirty={isDirty}
+      onClose={onClose}
+      footer={<Button label="Send dispute" busy={isSaving} onPress={submitForm} />}>
+      <TextField control={control} name="reason" label="What happened?" multiline lines={3} />
+      {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ChipRow wrap>
+        {SUGGESTED_REASONS.map(reason => (
+          <Chip key={reason} label={reason} onPress={() => appendReason(reason)} />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}
+
+export function DriverActions({event}: {event: SafetyEventDetail}) {
+  const {isSaving, reviewEvent} = useReviewEvent(event.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        variant="outline"
+        className="grow"
+        label="Dispute"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {canReviewSafetyEvent(event) && (
+        <Button
+          className="shrink grow-[2]"
+          label="Mark as reviewed"
+          busy={isSaving}
+          onPress={reviewEvent}
+        />
+      )}
+      {isSheetOpen && <DisputeSheet eventId={event.id} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
