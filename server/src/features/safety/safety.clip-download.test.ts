@@ -3,7 +3,8 @@ import {DAY_MS, MEGABYTE, limits} from '@vanside/contract';
 import {afterEach, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {startTestServer} from '../../../test/harness';
 import {startListener} from '../../../test/listener';
-import {buildMp4, createSafetyFleet, fetchVideo, getEvent} from '../../../test/safety';
+import {createSafetyFleet, fetchVideo, getEvent} from '../../../test/safety-fleet';
+import {buildMp4} from '../../../test/safety';
 import {sql} from '../../platform/db';
 
 // Every clipUrl in this file points at a loopback listener that its own test starts.

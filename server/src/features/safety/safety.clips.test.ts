@@ -4,7 +4,8 @@ import {once} from 'node:events';
 import {MEGABYTE, MINUTE_MS, limits, routes} from '@vanside/contract';
 import {afterEach, describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {buildMp4, createSafetyFleet, fetchVideo, getEvent} from '../../../test/safety';
+import {createSafetyFleet, fetchVideo, getEvent} from '../../../test/safety-fleet';
+import {buildMp4} from '../../../test/safety';
 
 const server = await startTestServer();
 

@@ -1,7 +1,7 @@
 import {routes} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {createSafetyFleet, getEvent} from '../../../test/safety';
+import {createSafetyFleet, getEvent} from '../../../test/safety-fleet';
 import {sql} from '../../platform/db';
 
 const server = await startTestServer();

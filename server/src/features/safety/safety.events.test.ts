@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {HOUR_MS, routes} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {createSafetyFleet, getEvent} from '../../../test/safety';
+import {createSafetyFleet, getEvent} from '../../../test/safety-fleet';
 
 const server = await startTestServer();
 

@@ -2,7 +2,7 @@ import {routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
 import {buildWorkbook, importFile, joinLines, previewFile} from '../../../test/imports';
-import {createSafetyFleet} from '../../../test/safety';
+import {createSafetyFleet} from '../../../test/safety-fleet';
 
 const server = await startTestServer();
 

@@ -1,7 +1,8 @@
 import {DAY_MS, routes} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {buildEventRow, createSafetyFleet, getEvent} from '../../../test/safety';
+import {createSafetyFleet, getEvent} from '../../../test/safety-fleet';
+import {buildEventRow} from '../../../test/safety';
 import {sql} from '../../platform/db';
 
 const server = await startTestServer();
