@@ -26,6 +26,7 @@ const DISPUTED_EVENT = /^Hard braking.*Disputed/;
 export const scenes: Scene[] = [
   {...buildDriverScene('list'), hasDataStates: true},
   buildDriverScene('event', NEW_EVENT),
+  buildDriverScene('paused', NEW_EVENT, 'Jump to event', 'Pause'),
   buildDriverScene('full-screen', NEW_EVENT, 'Full screen'),
   buildDriverScene('dispute', NEW_EVENT, 'Dispute'),
   buildDriverScene('dismissed', /Dismissed/),

@@ -27,6 +27,7 @@ export const safetyEventSchema = object({
   dismissedAt: anInstant.nullable(),
   /** Signed and short-lived. Null without a clip or without the camera integration. */
   videoUrl: aString.nullable(),
+  videoUrlExpiresAt: anInstant.nullable(),
 });
 export type SafetyEvent = InferType<typeof safetyEventSchema>;
 

@@ -8,7 +8,7 @@ import {inScope, type Caller, type FleetScope} from '../../platform/caller';
 import {empty, selectPage, sql, type Db} from '../../platform/db';
 
 /** An event as selected, before its `clipKey` is replaced by a signed `videoUrl`. */
-type Unsigned<Event> = Omit<Event, 'videoUrl'> & {clipKey: string | null};
+type Unsigned<Event> = Omit<Event, 'videoUrl' | 'videoUrlExpiresAt'> & {clipKey: string | null};
 
 const eventColumns = sql`
   event.id, event.driver_id, event.external_id, event.type, event.description, event.occurred_at,

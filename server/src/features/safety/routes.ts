@@ -24,9 +24,16 @@ function signVideoUrl<Event extends {clipKey: string | null}>(
   {caller, request}: AuthenticatedCall,
   services: Services,
 ) {
-  if (!clipKey || !caller.cameraIntegration) return {...event, videoUrl: null};
+  if (!clipKey || !caller.cameraIntegration) {
+    return {...event, videoUrl: null, videoUrlExpiresAt: null};
+  }
   const path = pathOf(routes.getMedia, {key: clipKey});
-  return {...event, videoUrl: signedUrl(request, path, VIDEO_URL_LIFETIME_MS, services)};
+  const expiresAt = new Date(services.clock().getTime() + VIDEO_URL_LIFETIME_MS);
+  return {
+    ...event,
+    videoUrl: signedUrl(request, path, VIDEO_URL_LIFETIME_MS, services),
+    videoUrlExpiresAt: expiresAt.toISOString(),
+  };
 }
 
 async function getEventDetail(eventId: string, call: AuthenticatedCall, services: Services) {

@@ -1,7 +1,7 @@
 import {readdir} from 'node:fs/promises';
 import {request as createRequest} from 'node:http';
 import {once} from 'node:events';
-import {MEGABYTE, MINUTE_MS, limits, routes} from '@vanside/contract';
+import {MEGABYTE, SECOND_MS, limits, routes} from '@vanside/contract';
 import {afterEach, describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
 import {createSafetyFleet, fetchVideo, getEvent} from '../../../test/safety-fleet';
@@ -48,10 +48,10 @@ describe('a videoUrl', () => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(clip.subarray(100, 200));
   });
 
-  test('expires after five minutes, when the event gives a new one', async () => {
+  test('expires at videoUrlExpiresAt, when the event gives a new one', async () => {
     const {driver, event, clip} = await createEventWithClip();
 
-    server.clock.advance(5 * MINUTE_MS + 1);
+    server.clock.set(new Date(Date.parse(event.videoUrlExpiresAt) + SECOND_MS));
 
     expect((await fetch(event.videoUrl)).status).toBe(401);
     expect(await fetchVideo(driver, event)).toEqual(clip);

@@ -3,19 +3,31 @@ import {MINUTE_MS} from '@vanside/contract';
 import type {ReactNode} from 'react';
 import {ShownContext} from '@/shared/navigation';
 import {useClipPlayer} from './useClipPlayer';
+import type {SignedUrl} from './useClipSource';
 
 jest.useFakeTimers();
+
+const signUrl = (url: string) => ({
+  url,
+  expiresAt: new Date(Date.now() + 5 * MINUTE_MS).toISOString(),
+});
 
 /** A 12-second clip that is playing at second 5. */
 function renderPlayingClip() {
   const seek = jest.fn();
-  const fetchUrl = jest.fn(async (): Promise<string> => `renewed-${fetchUrl.mock.calls.length}`);
+  const fetchUrl = jest.fn(async (): Promise<SignedUrl> =>
+    signUrl(`renewed-${fetchUrl.mock.calls.length}`),
+  );
   let isShown = true;
   const wrapper = ({children}: {children: ReactNode}) => (
     <ShownContext value={isShown}>{children}</ShownContext>
   );
   const {result, rerender} = renderHook(
-    () => useClipPlayer({current: {seek}}, {initialUrl: 'initial', fetchUrl}),
+    () =>
+      useClipPlayer(
+        {current: {seek}},
+        {initialUrl: signUrl('initial'), fetchUrl, getServerTimeMs: Date.now},
+      ),
     {wrapper},
   );
   const getSurface = () => result.current.surfaceProps;
@@ -88,6 +100,18 @@ test('a stall shows as loading', () => {
   act(() => getSurface().onBuffering(true));
 
   expect(result.current.isLoading).toBe(true);
+});
+
+test.each([
+  [4, 'initial'],
+  [5, 'renewed-1'],
+])('after a stall of %d minutes, the URL is %s', async (minutes, expectedUrl) => {
+  const {getSurface} = renderPlayingClip();
+  act(() => getSurface().onBuffering(true));
+
+  await act(() => jest.advanceTimersByTimeAsync(minutes * MINUTE_MS));
+
+  expect(getSurface().uri).toBe(expectedUrl);
 });
 
 test('playback stays paused after returning to the screen', () => {

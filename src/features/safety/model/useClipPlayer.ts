@@ -14,7 +14,6 @@ export function useClipPlayer(
   const [positionSeconds, setPositionSeconds] = useState(0);
   const [durationSeconds, setDurationSeconds] = useState(0);
   const [playback, setPlayback] = useState<'paused' | 'playing' | 'ended'>('paused');
-  const [isBuffering, setIsBuffering] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);
   const isShown = useIsShown();
@@ -49,7 +48,6 @@ export function useClipPlayer(
     rate: isHalfSpeed ? 0.5 : 1,
     onLoad(seconds) {
       setDurationSeconds(seconds);
-      setIsBuffering(false);
       // A renewed URL loads at zero; restore the position that the expired one had reached.
       if (positionSeconds > 0) surfaceRef.current?.seek(positionSeconds);
       source.handleLoad();
@@ -57,10 +55,10 @@ export function useClipPlayer(
     onProgress(seconds) {
       if (isAdvancing) setPositionSeconds(seconds);
     },
-    onBuffering: setIsBuffering,
+    onBuffering: source.setIsBuffering,
     onEnd() {
       setPositionSeconds(durationSeconds);
-      setIsBuffering(false);
+      source.setIsBuffering(false);
       setPlayback('ended');
     },
     onError: source.handleError,
@@ -72,7 +70,7 @@ export function useClipPlayer(
     positionSeconds,
     durationSeconds,
     isHalfSpeed,
-    isLoading: source.status === 'loading' || isBuffering,
+    isLoading: source.status === 'loading' || source.isStalled,
     hasFailed: source.status === 'failed',
     seekToPosition,
     playFromPosition,

@@ -1,8 +1,13 @@
-import {getSafetyEventType, isStaff, routes} from '@vanside/contract';
+import {getSafetyEventType, isStaff, routes, type SafetyEvent} from '@vanside/contract';
 import {hasStatus, useRead} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import {formatEventTime} from './formatting';
+import type {SignedUrl} from './useClipSource';
+
+function getSignedUrl({videoUrl, videoUrlExpiresAt}: SafetyEvent): SignedUrl | null {
+  return videoUrl && videoUrlExpiresAt ? {url: videoUrl, expiresAt: videoUrlExpiresAt} : null;
+}
 
 export function useSafetyEvent(id: string) {
   const {api} = useSession();
@@ -11,6 +16,7 @@ export function useSafetyEvent(id: string) {
   const query = useRead(routes.getSafetyEvent, {params: {id}});
   // A 404 means that the event was reassigned or deleted, so the cached copy must not show.
   const event = hasStatus(query.error, 404) ? undefined : query.data;
+  const initialUrl = event && fleet.cameraIntegration ? getSignedUrl(event) : null;
   const driverPrefix = isStaff(role) ? `${event?.driverName} · ` : '';
 
   return {
@@ -20,6 +26,10 @@ export function useSafetyEvent(id: string) {
     subtitle: event && driverPrefix + formatEventTime(event, clock),
     isStaff: isStaff(role),
     hasCameras: fleet.cameraIntegration,
-    fetchVideoUrl: async () => (await api.call(routes.getSafetyEvent, {params: {id}})).videoUrl,
+    clipSource: initialUrl && {
+      initialUrl,
+      fetchUrl: async () => getSignedUrl(await api.call(routes.getSafetyEvent, {params: {id}})),
+      getServerTimeMs: clock.now,
+    },
   };
 }

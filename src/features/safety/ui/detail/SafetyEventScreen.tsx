@@ -13,9 +13,8 @@ import {NoVideoCard} from './NoVideoCard';
 import {StaffActions} from './StaffActions';
 
 export function SafetyEventScreen({id}: ScreenParams['SafetyEvent']) {
-  const {query, event, title, subtitle, isStaff, hasCameras, fetchVideoUrl} = useSafetyEvent(id);
-  const videoUrl = hasCameras ? event?.videoUrl : null;
-  const {isFullScreen, toggleFullScreen} = useFullScreen(Boolean(videoUrl));
+  const {query, event, title, subtitle, isStaff, hasCameras, clipSource} = useSafetyEvent(id);
+  const {isFullScreen, toggleFullScreen} = useFullScreen(clipSource !== null);
   const Actions = isStaff ? StaffActions : DriverActions;
   const hasActions = event && !isFullScreen && (isStaff || canDisputeSafetyEvent(event));
 
@@ -26,10 +25,9 @@ export function SafetyEventScreen({id}: ScreenParams['SafetyEvent']) {
       onRefresh={query.refetch}
       top={
         event &&
-        !!videoUrl && (
+        clipSource && (
           <ClipPlayer
-            initialUrl={videoUrl}
-            fetchUrl={fetchVideoUrl}
+            source={clipSource}
             eventSeconds={event.clipOffsetSeconds}
             isFullScreen={isFullScreen}
             onToggleFullScreen={toggleFullScreen}
@@ -42,7 +40,7 @@ export function SafetyEventScreen({id}: ScreenParams['SafetyEvent']) {
         <QueryView query={query}>
           {loadedEvent => (
             <>
-              {hasCameras && !videoUrl && <NoVideoCard event={loadedEvent} />}
+              {hasCameras && !clipSource && <NoVideoCard event={loadedEvent} />}
               <DisputeCard event={loadedEvent} isStaff={isStaff} />
               <EventCard event={loadedEvent} isStaff={isStaff} />
               {isStaff ? <StaffLinks event={loadedEvent} /> : <DriverLinks event={loadedEvent} />}

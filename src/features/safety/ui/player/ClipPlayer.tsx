@@ -27,14 +27,14 @@ function PlaybackError({onRetry}: {onRetry: () => unknown}) {
   );
 }
 
-type ClipPlayerProps = ClipSourceOptions & Omit<ControlBarProps, 'player'>;
+type ClipPlayerProps = {source: ClipSourceOptions} & Omit<ControlBarProps, 'player'>;
 
 /** In full screen it covers its parent, so the surface stays mounted and keeps its buffer. */
-export function ClipPlayer({initialUrl, fetchUrl, ...controls}: ClipPlayerProps) {
+export function ClipPlayer({source, ...controls}: ClipPlayerProps) {
   const {VideoSurface} = useDevice();
   const {top, right, bottom, left} = useSafeAreaInsets();
   const surfaceRef = useRef(null);
-  const player = useClipPlayer(surfaceRef, {initialUrl, fetchUrl});
+  const player = useClipPlayer(surfaceRef, source);
   const safeAreaPadding = {
     paddingTop: top,
     paddingRight: right,

@@ -12,8 +12,24 @@ const PRE_ROLL_SECONDS = 2;
 
 const ACTION_LABELS = {paused: 'Play', playing: 'Pause', ended: 'Replay'};
 
-function PlaybackIndicator({player: {playback, isLoading}}: {player: ClipPlayerState}) {
+function PlaybackIndicator({
+  player: {playback, isLoading, positionSeconds},
+}: {
+  player: ClipPlayerState;
+}) {
   if (playback === 'playing' && !isLoading) return null;
+  // A frame that is paused mid-clip is being examined, so the icon stays off its centre.
+  if (playback === 'paused' && positionSeconds > 0) {
+    return (
+      <View className="absolute bottom-2 left-3 h-10 w-10 items-center justify-center rounded-full bg-black/60">
+        {isLoading ? (
+          <Spinner label="Loading video" tone="onBrand" />
+        ) : (
+          <Icon as={Play} size={20} tone="onBrand" />
+        )}
+      </View>
+    );
+  }
   return (
     <View className="h-16 w-16 items-center justify-center rounded-full bg-black/60">
       {isLoading ? (
