@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {MINUTE_MS, routes} from '@vanside/contract';
+import {routes} from '@vanside/contract';
 import {createLinkClient} from '../server/test/link-keys';
 import {expect, test, type Fleet, type Phone, type TestServer} from './support';
 
@@ -86,13 +86,14 @@ test('playback resumes from the same position after its URL expires', async ({
 }) => {
   await createEventWithClip(server, fleet);
   const phone = await openPhone(fleet.driver);
-  await phone.clock.install();
-  // The first URL serves a third of the clip, and its requests for the rest get no response.
+  // The first URL serves a third of the clip, and its request for the rest is held.
   const firstPart = clip.subarray(0, Math.floor(clip.length / 3));
   let firstUrl = '';
+  let expireFirstUrl = () => {};
+  const expiry = new Promise<void>(resolve => (expireFirstUrl = resolve));
   await phone.route(/\/media\//, route => {
     const url = route.request().url();
-    if (url === firstUrl) return;
+    if (url === firstUrl) return expiry.then(() => route.fulfill({status: 401}));
     if (firstUrl) return route.continue();
     firstUrl = url;
     const headers = {'Content-Range': `bytes 0-${firstPart.length - 1}/${clip.length}`};
@@ -101,8 +102,9 @@ test('playback resumes from the same position after its URL expires', async ({
   await openEvent(phone);
   await phone.button('Play').click();
   await expect.poll(() => getCurrentTime(phone)).toBeGreaterThan(1.5);
+  await expect(phone.getByRole('progressbar', {name: 'Loading video'})).toBeVisible();
 
-  await phone.clock.fastForward(6 * MINUTE_MS);
+  expireFirstUrl();
 
   await expect(phone.locator('video')).not.toHaveAttribute('src', firstUrl);
   const getResumePosition = () =>

@@ -19,15 +19,22 @@ const eventColumns = sql`
 export async function listEvents(db: Db, caller: Caller, query: SafetyEventQuery) {
   const {driverId, severity, state, weekStart, disputesFirst} = query;
   const select = sql`
-    select ${eventColumns}, state = 'Disputed' as is_disputed
-    from safety_events event
+    select ${eventColumns} from safety_events event
     where ${inScope(caller, 'event', driverId)}
       ${severity ? sql`and severity = ${severity}` : empty}
       ${state ? sql`and state = ${state}` : empty}
       ${weekStart ? sql`and date between ${weekStart} and ${weekStart}::date + 6` : empty}`;
-  const page = await selectPage<Unsigned<SafetyEvent> & {isDisputed: boolean}>(db, select, query, {
-    by: disputesFirst ? ['isDisputed', 'occurredAt', 'id'] : ['occurredAt', 'id'],
-  });
+  if (!disputesFirst) {
+    return selectPage<Unsigned<SafetyEvent>>(db, select, query, {by: ['occurredAt', 'id']});
+  }
+
+  const withSortKey = sql`select *, state = 'Disputed' as is_disputed from (${select}) event`;
+  const page = await selectPage<Unsigned<SafetyEvent> & {isDisputed: boolean}>(
+    db,
+    withSortKey,
+    query,
+    {by: ['isDisputed', 'occurredAt', 'id']},
+  );
   return {...page, items: page.items.map(({isDisputed, ...event}) => event)};
 }
 
