@@ -43,7 +43,8 @@ export function SeekBar({player, eventSeconds}: SeekBarProps) {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // role="slider" maps to no iOS trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Position in the video"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSeconds)}
