@@ -49,14 +49,18 @@ export function selectPage(
 
 /** A driver's phone whose server reads the Dispatch thread from the mutable array `messages`. */
 export function createChatPhone(messages: Message[] = [], hrThread = buildThread('HR')) {
+  const getDispatchThread = () =>
+    buildThread('Dispatch', {lastSeq: messages.length, unreadCount: messages.length});
   const phone = createTestPhone();
   answerMe(phone);
   phone.server.answer(routes.markThreadRead, () => undefined);
-  phone.server.answer(routes.listThreads, ({query}) => {
-    const counts = {lastSeq: messages.length, unreadCount: messages.length};
-    const threads = [buildThread('Dispatch', counts), hrThread];
-    return {items: threads.filter(({kind}) => kind === (query.kind ?? kind)), nextCursor: null};
-  });
+  phone.server.answer(routes.listThreads, ({query}) => ({
+    items: [getDispatchThread(), hrThread].filter(({kind}) => kind === (query.kind ?? kind)),
+    nextCursor: null,
+  }));
+  phone.server.answer(routes.getThread, ({path}) =>
+    path.includes('Dispatch') ? getDispatchThread() : hrThread,
+  );
   phone.server.answer(routes.listMessages, ({path, query}) =>
     selectPage(path.includes('Dispatch') ? messages : [], query),
   );

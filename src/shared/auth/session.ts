@@ -7,6 +7,7 @@ import {persistCache} from '@/shared/api/persistence';
 import {cachingOf} from '@/shared/api/reads';
 import type {Device, Tokens} from '@/shared/device';
 import type {Timer} from '@/shared/lib/backoff';
+import {createDraftRegistry} from '@/shared/lib/drafts';
 import {createLive} from '@/shared/live/live';
 import type {Couriers} from '@/shared/outbox/items';
 import {openOutbox} from '@/shared/outbox/outbox';
@@ -140,6 +141,7 @@ export async function openSession(options: SessionOptions) {
     files,
     downloads: belongings.downloads,
     storage: belongings.features,
+    drafts: createDraftRegistry(belongings.features),
     profile,
     reach,
     /** Fetches the reads of these topics again. Writes over REST and `changed` frames already do. */

@@ -1,5 +1,6 @@
 import {act, renderHook} from '@testing-library/react-native';
 import type {ReactNode} from 'react';
+import {renderHookInSession} from '../../../test/render-hook-in-session';
 import {answerMe, sessionOf, startAuth} from '../../../test/sessions';
 import {createTestPhone} from '../../../test/test-phone';
 import {SessionContext} from './contexts';
@@ -31,4 +32,19 @@ it('keeps a draft under its name through a restart, until it is cleared', async 
   expect(resumed.draft).toBe('Running late');
   await act(async () => resumed.clearDraft());
   expect((await start('dispatch')).draft).toBe('');
+});
+
+it('clears a draft in every component that uses its name', async () => {
+  jest.useFakeTimers();
+  const phone = createTestPhone();
+  answerMe(phone);
+  const {result} = await renderHookInSession(phone, () => ({
+    first: useDraft('dispatch', ''),
+    second: useDraft('dispatch', ''),
+  }));
+
+  await act(async () => result.current.first.setDraft('Running late'));
+  await act(async () => result.current.second.clearDraft());
+
+  expect(result.current.first.draft).toBe('');
 });

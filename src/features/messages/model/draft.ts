@@ -1,4 +1,5 @@
 import type {ThreadAddress} from '@/entities/message';
+import {useDraft} from '@/shared/auth';
 import type {KeptFile} from '@/shared/lib';
 import {getAddressKey} from './threadQuery';
 
@@ -7,6 +8,9 @@ export interface MessageDraft {
   photo?: KeptFile;
 }
 
-export const getDraftName = (address: ThreadAddress) => `thread/${getAddressKey(address)}`;
+const EMPTY_DRAFT: MessageDraft = {body: ''};
+
+export const useMessageDraft = (address: ThreadAddress) =>
+  useDraft(`thread/${getAddressKey(address)}`, EMPTY_DRAFT);
 
 export const isDraftEmpty = ({body, photo}: MessageDraft) => !body.trim() && !photo;

@@ -3,9 +3,9 @@ import {useEffect, useEffectEvent} from 'react';
 import {ValidationError} from 'yup';
 import {useToast} from '@/components/ui/toast';
 import type {ThreadAddress} from '@/entities/message';
-import {useDraft, useMe, useSession} from '@/shared/auth';
+import {useMe, useSession} from '@/shared/auth';
 import {useDevice, type LocalFile} from '@/shared/device';
-import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
+import {isDraftEmpty, useMessageDraft, type MessageDraft} from './draft';
 
 interface ComposerOptions {
   address: ThreadAddress;
@@ -14,7 +14,6 @@ interface ComposerOptions {
   onQueued(): void;
 }
 
-const EMPTY_DRAFT: MessageDraft = {body: ''};
 const QUICK_REPLIES = ['On my way', 'Running late', 'Need a rescue', 'Got it', 'Route finished'];
 
 function getValidationError(body: string): string | undefined {
@@ -34,7 +33,7 @@ export function useComposer({address, prefill, onQueued}: ComposerOptions) {
   const isDriver = useMe().role === 'Driver';
   const device = useDevice();
   const showToast = useToast();
-  const {draft, setDraft, clearDraft, isLoaded} = useDraft(getDraftName(address), EMPTY_DRAFT);
+  const {draft, setDraft, clearDraft, isLoaded} = useMessageDraft(address);
 
   const appendText = useEffectEvent((text: string) => {
     if (draft.body.includes(text.trim())) return;

@@ -1,10 +1,8 @@
-import {useQuery} from '@tanstack/react-query';
 import type {Thread} from '@vanside/contract';
 import type {ThreadAddress} from '@/entities/message';
-import {readDraft, useMe, useSession} from '@/shared/auth';
+import {useMe} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
-import {useIsShown} from '@/shared/navigation';
-import {getDraftName, isDraftEmpty, type MessageDraft} from './draft';
+import {isDraftEmpty, useMessageDraft} from './draft';
 import {formatExcerpt, formatQueuedPreview, formatThreadPreview} from './format';
 import {getMatchSeq} from './inboxFilters';
 import {useQueuedMessages} from './useThreads';
@@ -15,24 +13,12 @@ interface ThreadPreview {
   hasPhoto?: boolean;
 }
 
-/** Reads the thread's stored draft each time the screen gains focus. */
-function useStoredDraft(address: ThreadAddress) {
-  const {storage} = useSession();
-  const draftName = getDraftName(address);
-  const {data: draft} = useQuery({
-    queryKey: ['draft', draftName],
-    queryFn: async () => (await readDraft<MessageDraft>(storage, draftName)) ?? null,
-    subscribed: useIsShown(),
-  });
-  return draft && !isDraftEmpty(draft) ? draft : undefined;
-}
-
 /** By priority: search match, outbox item, unread message, draft, last message. */
 export function useThreadPreview(address: ThreadAddress, thread?: Thread): ThreadPreview {
   const userId = useMe().id;
   const clock = useFleetClock();
   const outboxItem = useQueuedMessages(address).at(-1);
-  const draft = useStoredDraft(address);
+  const {draft} = useMessageDraft(address);
   const isSearchMatch = !!thread && getMatchSeq(thread) !== undefined;
 
   if (outboxItem && !isSearchMatch) {
@@ -42,7 +28,7 @@ export function useThreadPreview(address: ThreadAddress, thread?: Thread): Threa
       hasPhoto: outboxItem.photos.length > 0,
     };
   }
-  if (draft && !isSearchMatch && !thread?.unreadCount) {
+  if (!isDraftEmpty(draft) && !isSearchMatch && !thread?.unreadCount) {
     return {text: `Draft: ${formatExcerpt(draft.body)}`, hasPhoto: !!draft.photo};
   }
   if (!thread?.preview) return {};

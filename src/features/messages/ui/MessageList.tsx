@@ -9,6 +9,7 @@ import {Spinner} from '@/components/ui/spinner';
 import {Text} from '@/components/ui/text';
 import {shadows} from '@/components/ui/theme';
 import {useFleetClock} from '@/shared/lib';
+import {ListCell} from '@/shared/ui/ListCell';
 import type {Conversation} from '../model/useConversation';
 import {MessageBubble} from './MessageBubble';
 
@@ -68,6 +69,7 @@ export function MessageList({rows, history, scroll, matchIndex}: Conversation) {
         {...scroll.listProps}
         data={rows}
         keyExtractor={row => row.key}
+        CellRendererComponent={ListCell}
         getItemType={row => (row.type === 'bubble' && row.photo ? 'photo' : row.type)}
         renderItem={({item: row, index}) =>
           row.type === 'day' ? (

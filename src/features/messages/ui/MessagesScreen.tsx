@@ -1,4 +1,4 @@
-import {THREAD_KINDS} from '@vanside/contract';
+import {THREAD_KINDS, type ThreadKind} from '@vanside/contract';
 import Headset from 'lucide-react-native/icons/headset';
 import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
@@ -28,6 +28,14 @@ export function MessagesScreen() {
   const {open} = useNavigate();
   const callPhone = useCall();
 
+  const findThread = (kind: ThreadKind) => threads.items.find(thread => thread.kind === kind);
+
+  // Notifications address a thread by id. With equal params, a tap reuses the open screen.
+  function openThread(kind: ThreadKind) {
+    const thread = findThread(kind);
+    open('Thread', thread ? {threadId: thread.id} : {driverId, kind});
+  }
+
   return (
     <Screen title="Messages" subtitle={fleet.name} onRefresh={threads.refetch}>
       <Card divided>
@@ -37,8 +45,8 @@ export function MessagesScreen() {
             title={kind}
             {...ROW_PROPS_BY_KIND[kind]}
             address={{driverId, kind}}
-            thread={threads.items.find(thread => thread.kind === kind)}
-            onPress={() => open('Thread', {driverId, kind})}
+            thread={findThread(kind)}
+            onPress={() => openThread(kind)}
           />
         ))}
       </Card>
