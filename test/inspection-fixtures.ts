@@ -1,4 +1,4 @@
-import {INSPECTION_ITEMS, type Inspection, type Today} from '@vanside/contract';
+import {INSPECTION_ITEMS, type Inspection} from '@vanside/contract';
 import type {NewItem} from '@/shared/outbox';
 import type {TestPhone} from './test-phone';
 
@@ -22,18 +22,6 @@ export const buildInspection = (overrides: Partial<Inspection> = {}): Inspection
   createdAt: PERFORMED_AT,
   arrivedLate: false,
   ...overrides,
-});
-
-export const buildEmptyToday = (date: string): Today => ({
-  date,
-  assignment: null,
-  nextAssignment: null,
-  inspection: null,
-  vanDefects: 0,
-  score: null,
-  toSign: null,
-  toReview: null,
-  absence: null,
 });
 
 /** Builds an outbox item and stores its photos on `phone`. With any photos, the mirrors fail. */

@@ -1,4 +1,6 @@
+import {routes} from '@vanside/contract';
 import House from 'lucide-react-native/icons/house';
+import {defineOfflineRead} from '@/shared/api';
 import type {Feature} from '@/shared/navigation';
 import {HomeScreen} from './ui/HomeScreen';
 
@@ -8,4 +10,7 @@ declare module '@/shared/navigation/screens' {
   }
 }
 
-export const home: Feature = {tabs: {Home: {component: HomeScreen, icon: House}}};
+export const home: Feature = {
+  tabs: {Home: {component: HomeScreen, icon: House}},
+  offlineQueries: [defineOfflineRead(routes.getToday)],
+};

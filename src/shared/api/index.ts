@@ -4,5 +4,6 @@ export * from './formErrors';
 export * from './listFallback';
 export * from './offlineQueries';
 export {cachingOf, pagesOptions, readOptions, updateCached} from './reads';
+export * from './useFormSubmit';
 export * from './useRead';
 export * from './useWrite';

@@ -6,5 +6,6 @@ export {storedValues} from './storage';
 export * from './useDebounced';
 export * from './useFleetClock';
 export * from './useOnForeground';
+export * from './useOpenLink';
 export * from './usePermission';
 export * from './usePhoneTime';

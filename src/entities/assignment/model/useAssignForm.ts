@@ -3,7 +3,7 @@ import {assignmentBody, dateField, routes, type AssignmentBody} from '@vanside/c
 import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useOnlineAction, usePages, useRead} from '@/shared/api';
+import {useFormSubmit, usePages, useRead} from '@/shared/api';
 import type {DriverDay} from './driverDay';
 import {useWarningCheck} from './useWarningCheck';
 
@@ -32,10 +32,10 @@ function useCautions({driver, route}: DriverDay, date: string): string[] {
   ];
 }
 
-export function useAssignForm(day: DriverDay, onSaved: () => void) {
+export function useAssignForm(day: DriverDay, onClose: () => void) {
   const {driver} = day;
-  const toast = useToast();
-  const passesWarnings = useWarningCheck();
+  const showToast = useToast();
+  const confirmWarnings = useWarningCheck();
   const form = useForm<AssignmentBody & {date: string}>({
     resolver,
     defaultValues: buildDefaultValues(day),
@@ -53,21 +53,15 @@ export function useAssignForm(day: DriverDay, onSaved: () => void) {
     if (usualStation && !form.getValues('station')) form.setValue('station', usualStation);
   }, [form, usualStation]);
 
-  const saving = useOnlineAction(
-    async (api, body: AssignmentBody) => {
-      if (!(await passesWarnings(params, body))) return;
-      await api.call(routes.assignRoute, {params, body});
-      toast(day.route ? 'Route saved' : `${body.routeCode} assigned to ${driver.name}`);
-      onSaved();
-    },
-    {action: 'Saving a route', onError: error => showErrorOnForm(form, error)},
-  );
+  const submission = useFormSubmit(form, {
+    action: 'Saving a route',
+    shouldSend: values => confirmWarnings(params, values),
+    sendValues: (api, {date, ...body}) =>
+      api.call(routes.assignRoute, {params: {id: driver.id, date}, body}),
+    onSuccess: ({routeCode}) =>
+      showToast(day.route ? 'Route saved' : `${routeCode} assigned to ${driver.name}`),
+    onClose,
+  });
 
-  return {
-    form,
-    suggestions,
-    cautions: useCautions(day, params.date),
-    isSaving: saving.isPending,
-    save: form.handleSubmit(({date: _, ...body}) => saving.mutate(body)),
-  };
+  return {...submission, suggestions, cautions: useCautions(day, params.date)};
 }

@@ -1,31 +1,32 @@
 import {rosterGroups, routes} from '@vanside/contract';
 import {useToast} from '@/components/ui/toast';
 import {useOnlineAction, useRead, useWrite} from '@/shared/api';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import type {RoutedDay} from './driverDay';
 import {useWarningCheck} from './useWarningCheck';
 
 export function useHandOver({driver, date, route}: RoutedDay, onHandedOver?: () => void) {
-  const toast = useToast();
-  const passesWarnings = useWarningCheck();
+  const showToast = useToast();
+  const confirmWarnings = useWarningCheck();
   const roster = useRead(routes.getRoster, {query: {date}});
   const freeDrivers = roster.data?.people.filter(rosterGroups.noRoute) ?? [];
 
-  const move = (id: string, driverId: string) => ({params: {id, date}, body: {driverId}});
-  const feedback = {
+  const buildInput = (id: string, driverId: string) => ({params: {id, date}, body: {driverId}});
+  const mutationOptions = {
     action: 'Handing over',
-    onError: ({message}: Error) => toast(message, {tone: 'danger'}),
+    onError: useErrorToast(),
   };
-  const undo = useWrite(routes.handOverAssignment, feedback);
+  const undoMutation = useWrite(routes.handOverAssignment, mutationOptions);
 
-  const handOver = useOnlineAction(async (api, id: string) => {
-    if (!(await passesWarnings({id, date}, route))) return;
-    await api.call(routes.handOverAssignment, move(driver.id, id));
+  const handOverMutation = useOnlineAction(async (api, id: string) => {
+    if (!(await confirmWarnings({id, date}, route))) return;
+    await api.call(routes.handOverAssignment, buildInput(driver.id, id));
     const name = freeDrivers.find(free => free.id === id)?.name ?? 'another driver';
-    toast(`${route.routeCode} handed to ${name}`, {
-      action: {label: 'Undo', onPress: () => undo.mutate(move(id, driver.id))},
+    showToast(`${route.routeCode} handed to ${name}`, {
+      action: {label: 'Undo', onPress: () => undoMutation.mutate(buildInput(id, driver.id))},
     });
     onHandedOver?.();
-  }, feedback);
+  }, mutationOptions);
 
-  return {roster, freeDrivers, handTo: (id: string) => handOver.mutate(id)};
+  return {roster, freeDrivers, handTo: (id: string) => handOverMutation.mutate(id)};
 }

@@ -1,10 +1,9 @@
 import {timeInWords} from '@vanside/contract';
 import {View} from 'react-native';
 import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {useFleetClock} from '@/shared/lib';
 import {DateField, TextField, TimeField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import type {DriverDay} from '../model/driverDay';
 import {useAssignForm} from '../model/useAssignForm';
 import {RouteActions} from './RouteActions';
@@ -17,23 +16,14 @@ const asCode = {autoCapitalize: 'characters', autoCorrect: false} as const;
 export function AssignSheet({onClose, ...day}: DriverDay & {onClose: () => void}) {
   const {driver, date, route} = day;
   const clock = useFleetClock();
-  const {form, suggestions, cautions, isSaving, save} = useAssignForm(day, onClose);
-  const {control} = form;
-  const {isDirty, errors} = form.formState;
+  const {control, suggestions, cautions, ...form} = useAssignForm(day, onClose);
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={isDirty}
+    <FormSheet
+      form={form}
       title={route ? 'Change route' : 'Assign a route'}
       description={route ? `${driver.name} · ${clock.day(date, 'ddd, MMM D')}` : driver.name}
-      footer={
-        <>
-          {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
-          <Button label={route ? 'Save route' : 'Assign route'} busy={isSaving} onPress={save} />
-        </>
-      }>
+      submitLabel={route ? 'Save route' : 'Assign route'}>
       {cautions.length > 0 && <Banner tone="caution" message={cautions.join(' ')} />}
       {route && <RouteActions {...day} route={route} onDone={onClose} />}
       <View className="flex-row flex-wrap gap-3">
@@ -90,6 +80,6 @@ export function AssignSheet({onClose, ...day}: DriverDay & {onClose: () => void}
           className={HALF}
         />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }

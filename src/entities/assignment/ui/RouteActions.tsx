@@ -12,7 +12,7 @@ const half = {variant: 'outline', size: 'medium', className: 'grow'} as const;
 /** The two ways of taking a route from its driver. */
 export function RouteActions({onDone, ...day}: RoutedDay & {onDone: () => void}) {
   const [isHandingOver, setHandingOver] = useState(false);
-  const {remove, isRemoving} = useRemoveRoute(day, onDone);
+  const {removeRoute, isRemoving} = useRemoveRoute(day, onDone);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -27,7 +27,7 @@ export function RouteActions({onDone, ...day}: RoutedDay & {onDone: () => void})
         tone="danger"
         label="Remove"
         busy={isRemoving}
-        onPress={remove}
+        onPress={removeRoute}
       />
       {isHandingOver && (
         <HandOverSheet {...day} onClose={() => setHandingOver(false)} onHandedOver={onDone} />

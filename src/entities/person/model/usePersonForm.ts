@@ -10,12 +10,12 @@ import {
 import {useForm} from 'react-hook-form';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useOnlineAction} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 import {useEditLocks} from './useEditLocks';
 
 const resolver = yupResolver(personChangeBody);
 
-function valuesOf(person?: Person): PersonChange {
+function buildDefaultValues(person?: Person): PersonChange {
   if (!person) return {name: '', phone: '', role: 'Driver', externalId: '', payrollId: ''};
   const {name, phone, role, externalId, payrollId} = person;
   return {
@@ -27,28 +27,13 @@ function valuesOf(person?: Person): PersonChange {
   };
 }
 
-export function usePersonForm(person: Person | undefined, onSaved: () => void) {
+export function usePersonForm(person: Person | undefined, onClose: () => void) {
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const locks = useEditLocks(person);
-  const form = useForm({resolver, defaultValues: valuesOf(person)});
+  const form = useForm({resolver, defaultValues: buildDefaultValues(person)});
 
-  const saving = useOnlineAction(
-    (api, body: PersonChange) =>
-      person
-        ? api.call(routes.updatePerson, {params: {id: person.id}, body})
-        : api.call(routes.addPerson, {body: newPersonBody.cast(body)}),
-    {
-      action: 'Saving',
-      onSuccess({name}) {
-        toast(person ? 'Changes saved' : `${name} can now sign in`);
-        onSaved();
-      },
-      onError: error => showErrorOnForm(form, error),
-    },
-  );
-
-  async function acceptsSignOut({phone, role}: PersonChange) {
+  async function confirmSignOut({phone, role}: PersonChange) {
     const signsOut =
       person?.active && person.authSub && (phone !== person.phone || role !== person.role);
     if (!signsOut) return true;
@@ -59,13 +44,16 @@ export function usePersonForm(person: Person | undefined, onSaved: () => void) {
     });
   }
 
-  return {
-    form,
-    locks,
-    roles: ROLES.filter(role => role !== 'HR' || !locks.makeHR),
-    isSaving: saving.isPending,
-    save: form.handleSubmit(async values => {
-      if (await acceptsSignOut(values)) saving.mutate(values);
-    }),
-  };
+  const submission = useFormSubmit(form, {
+    action: 'Saving',
+    shouldSend: confirmSignOut,
+    sendValues: (api, body) =>
+      person
+        ? api.call(routes.updatePerson, {params: {id: person.id}, body})
+        : api.call(routes.addPerson, {body: newPersonBody.cast(body)}),
+    onSuccess: ({name}) => showToast(person ? 'Changes saved' : `${name} can now sign in`),
+    onClose,
+  });
+
+  return {...submission, locks, roles: ROLES.filter(role => role !== 'HR' || !locks.makeHR)};
 }

@@ -7,12 +7,7 @@ import {PickerField} from '@/shared/ui/fields';
 import type {FormFieldProps} from '@/shared/ui/fields/useField';
 import {PickerSheet} from '@/shared/ui/PickerSheet';
 
-interface DriverChoice {
-  /** Also offers drivers who have left, for looking through history. */
-  includeInactive?: boolean;
-}
-
-function useDriverOptions({includeInactive}: DriverChoice, enabled = true) {
+function useDriverOptions({includeInactive = false, enabled = true} = {}) {
   const query = useRead(routes.listDriverNames, undefined, {enabled});
   const drivers = query.data?.drivers;
   const options = useMemo(
@@ -30,24 +25,22 @@ function useDriverOptions({includeInactive}: DriverChoice, enabled = true) {
   return {query, options, searchPlaceholder: 'Name or ID'};
 }
 
-type DriverFieldProps<Values extends FieldValues, Output> = DriverChoice &
-  Omit<FormFieldProps<Values, Output>, 'label'> & {label?: string};
-
-/** The form's value is the driver's id. */
-export function DriverField<Values extends FieldValues, Output>({
-  includeInactive,
-  label = 'Driver',
-  ...field
-}: DriverFieldProps<Values, Output>) {
-  const choices = useDriverOptions({includeInactive});
-  return <PickerField {...field} {...choices} label={label} placeholder="Choose a driver" />;
+/** The field's value is the driver's id. */
+export function DriverField<Values extends FieldValues, Output>(
+  fieldProps: Omit<FormFieldProps<Values, Output>, 'label'>,
+) {
+  const pickerProps = useDriverOptions();
+  return (
+    <PickerField {...fieldProps} {...pickerProps} label="Driver" placeholder="Choose a driver" />
+  );
 }
 
-interface DriverSheetProps extends DriverChoice {
+interface DriverSheetProps {
   open: boolean;
   onClose: () => void;
   title?: string;
-  value?: string | null;
+  /** Also lists deactivated drivers, for filtering past records. */
+  includeInactive?: boolean;
   onPick: (driver: {id: string; name: string}) => void;
 }
 
@@ -55,14 +48,14 @@ export function DriverSheet({
   includeInactive,
   title = 'Choose a driver',
   onPick,
-  ...sheet
+  ...sheetProps
 }: DriverSheetProps) {
-  const choices = useDriverOptions({includeInactive}, sheet.open);
+  const pickerProps = useDriverOptions({includeInactive, enabled: sheetProps.open});
 
-  function pick(id: string) {
-    const picked = choices.options.find(({value}) => value === id);
-    if (picked) onPick({id, name: picked.label});
+  function selectDriver(id: string) {
+    const option = pickerProps.options.find(({value}) => value === id);
+    if (option) onPick({id, name: option.label});
   }
 
-  return <PickerSheet {...sheet} {...choices} title={title} onPick={pick} />;
+  return <PickerSheet {...sheetProps} {...pickerProps} title={title} onPick={selectDriver} />;
 }

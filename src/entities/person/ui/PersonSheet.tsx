@@ -1,29 +1,18 @@
 import type {Person} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {ChoiceField, TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {PhoneField} from '@/shared/ui/PhoneField';
 import {usePersonForm} from '../model/usePersonForm';
 
 /** Edits the person, or adds one when given none. */
 export function PersonSheet({person, onClose}: {person?: Person; onClose: () => void}) {
-  const {form, locks, roles, isSaving, save} = usePersonForm(person, onClose);
-  const {control} = form;
-  const {isDirty, errors} = form.formState;
+  const {control, locks, roles, ...form} = usePersonForm(person, onClose);
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={isDirty}
+    <FormSheet
+      form={form}
       title={person ? 'Edit details' : 'Add a person'}
-      footer={
-        <>
-          {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
-          <Button label={person ? 'Save' : 'Add to roster'} busy={isSaving} onPress={save} />
-        </>
-      }>
+      submitLabel={person ? 'Save' : 'Add to roster'}>
       <TextField
         control={control}
         name="name"
@@ -64,6 +53,6 @@ export function PersonSheet({person, onClose}: {person?: Person; onClose: () => 
         autoCapitalize="none"
         autoCorrect={false}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

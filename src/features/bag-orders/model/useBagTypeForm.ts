@@ -2,11 +2,11 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {bagTypeBody, routes, type BagType, type NewBagType} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useOnlineAction, useWrite} from '@/shared/api';
+import {useFormSubmit, type Api} from '@/shared/api';
 
-/** Edits `type`, or with none, adds one. */
-export function useBagTypeForm(type: BagType | undefined, onDone: () => void) {
-  const toast = useToast();
+/** Updates `type`, or creates a bag type when it is undefined. */
+export function useBagTypeForm(type: BagType | undefined, onClose: () => void) {
+  const showToast = useToast();
   const form = useForm({
     resolver: yupResolver(bagTypeBody),
     defaultValues: {
@@ -16,34 +16,28 @@ export function useBagTypeForm(type: BagType | undefined, onDone: () => void) {
     },
   });
 
-  const onError = (error: Error) => showErrorOnForm(form, error);
-  function finish(message: string) {
-    toast(message);
-    onDone();
+  function saveBagType(api: Api, body: NewBagType & {retired?: boolean}) {
+    return type
+      ? api.call(routes.changeBagType, {params: {key: type.key}, body})
+      : api.call(routes.addBagType, {body});
   }
 
-  const saving = useOnlineAction(
-    (api, body: NewBagType) =>
-      type
-        ? api.call(routes.changeBagType, {params: {key: type.key}, body})
-        : api.call(routes.addBagType, {body}),
-    {action: 'Saving', onError, onSuccess: ({name}) => finish(`${name} saved`)},
-  );
-  const retiring = useWrite(routes.changeBagType, {
-    onError,
-    onSuccess: ({name, retiredAt}) => finish(`${name} ${retiredAt ? 'retired' : 'is back'}`),
+  const saveSubmission = useFormSubmit(form, {
+    action: 'Saving',
+    sendValues: saveBagType,
+    onSuccess: ({name}) => showToast(`${name} saved`),
+    onClose,
+  });
+  const retireSubmission = useFormSubmit(form, {
+    action: 'Saving',
+    sendValues: (api, body) => saveBagType(api, {...body, retired: !type?.retiredAt}),
+    onSuccess: ({name, retiredAt}) => showToast(`${name} ${retiredAt ? 'retired' : 'is back'}`),
+    onClose,
   });
 
   return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    problem: form.formState.errors.root?.message,
-    isSaving: saving.isPending,
-    isRetiring: retiring.isPending,
-    save: form.handleSubmit(body => saving.mutate(body)),
-    toggleRetired: ({key, retiredAt}: BagType) =>
-      form.handleSubmit(body =>
-        retiring.mutate({params: {key}, body: {...body, retired: !retiredAt}}),
-      )(),
+    ...saveSubmission,
+    isRetiring: retireSubmission.isSubmitting,
+    toggleRetired: retireSubmission.submitForm,
   };
 }

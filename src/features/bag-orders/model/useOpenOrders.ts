@@ -2,33 +2,38 @@ import {countOf, limits, routes, type BagOrder} from '@vanside/contract';
 import {useState} from 'react';
 import {useToast} from '@/components/ui/toast';
 import {usePages, useRead, useWrite} from '@/shared/api';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
-const idsOf = (orders: readonly BagOrder[]) => orders.map(({id}) => id);
+const getOrderIds = (orders: readonly BagOrder[]) => orders.map(({id}) => id);
 
 const usePickList = (wave?: string) =>
   useRead(routes.getPickList, {query: {wave}}, {keepPrevious: true});
 
 export const useOpenOrderCount = () => usePickList().data?.orderCount;
 
-function useFulfilling() {
-  const toast = useToast();
-  const onError = (error: Error) => toast(error.message, {tone: 'danger'});
+function useFulfillMutation() {
+  const showToast = useToast();
+  const onError = useErrorToast();
 
-  const undo = useWrite(routes.reopenBagOrders, {
+  const undoMutation = useWrite(routes.reopenBagOrders, {
     action: 'Undoing',
     onError,
-    onSuccess: ({items}) => toast(`${countOf(items.length, 'order')} back on the list`),
+    onSuccess: ({items}) => showToast(`${countOf(items.length, 'order')} back on the list`),
   });
 
   return useWrite(routes.fulfillBagOrders, {
     action: 'Fulfilling',
     onError,
     onSuccess({items}, {body}) {
-      const missed = body.ids.length - items.length;
-      const closed = `${countOf(missed, 'order was', 'orders were')} already cancelled or fulfilled`;
-      if (items.length === 0) return toast(closed, {tone: 'danger'});
-      toast(`${countOf(items.length, 'order')} fulfilled${missed > 0 ? `; ${closed}` : ''}`, {
-        action: {label: 'Undo', onPress: () => undo.mutate({body: {ids: idsOf(items)}})},
+      const skippedCount = body.ids.length - items.length;
+      const skippedMessage = `${countOf(skippedCount, 'order was', 'orders were')} already cancelled or fulfilled`;
+      if (items.length === 0) return showToast(skippedMessage, {tone: 'danger'});
+      const message = `${countOf(items.length, 'order')} fulfilled`;
+      showToast(skippedCount > 0 ? `${message}; ${skippedMessage}` : message, {
+        action: {
+          label: 'Undo',
+          onPress: () => undoMutation.mutate({body: {ids: getOrderIds(items)}}),
+        },
       });
     },
   });
@@ -36,7 +41,7 @@ function useFulfilling() {
 
 export function useOpenOrders() {
   const [wave, setWave] = useState<string>();
-  const [ticked, setTicked] = useState<string[]>([]);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [note, setNote] = useState('');
   const pickList = usePickList(wave);
   const orders = usePages(
@@ -44,14 +49,14 @@ export function useOpenOrders() {
     {query: {wave, limit: limits.pageRows}},
     {keepPrevious: true},
   );
-  const fulfilling = useFulfilling();
+  const fulfillMutation = useFulfillMutation();
 
   // An order that has left the list, by a cancel or a change of wave, is no longer selected.
-  const selected = idsOf(orders.items).filter(id => ticked.includes(id));
+  const selected = getOrderIds(orders.items).filter(id => checkedIds.includes(id));
   const areAllSelected = selected.length === orders.items.length;
 
-  function startAfresh() {
-    setTicked([]);
+  function clearSelection() {
+    setCheckedIds([]);
     setNote('');
   }
 
@@ -64,13 +69,13 @@ export function useOpenOrders() {
     selected,
     areAllSelected,
     select: (id: string, isSelected: boolean) =>
-      setTicked(isSelected ? [...selected, id] : selected.filter(other => other !== id)),
-    toggleAll: () => setTicked(areAllSelected ? [] : idsOf(orders.items)),
+      setCheckedIds(isSelected ? [...selected, id] : selected.filter(other => other !== id)),
+    toggleAll: () => setCheckedIds(areAllSelected ? [] : getOrderIds(orders.items)),
     note,
     setNote,
-    beingFulfilled: fulfilling.isPending ? fulfilling.variables.body.ids : [],
-    fulfillOne: (id: string) => fulfilling.mutate({body: {ids: [id]}}),
+    beingFulfilled: fulfillMutation.isPending ? fulfillMutation.variables.body.ids : [],
+    fulfillOne: (id: string) => fulfillMutation.mutate({body: {ids: [id]}}),
     fulfillSelected: () =>
-      fulfilling.mutate({body: {ids: selected, note}}, {onSuccess: startAfresh}),
+      fulfillMutation.mutate({body: {ids: selected, note}}, {onSuccess: clearSelection}),
   };
 }

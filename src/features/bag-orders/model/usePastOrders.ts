@@ -3,16 +3,17 @@ import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
 import {usePages, useWrite} from '@/shared/api';
 import {useOutboxItems} from '@/shared/outbox';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {PAST_ORDERS} from './courier';
 
 export function usePastOrders() {
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const orders = usePages(routes.listBagOrders, PAST_ORDERS);
-  const cancelling = useWrite(routes.cancelBagOrder, {
+  const cancelMutation = useWrite(routes.cancelBagOrder, {
     action: 'Cancelling',
-    onSuccess: () => toast('Order cancelled'),
-    onError: error => toast(error.message, {tone: 'danger'}),
+    onSuccess: () => showToast('Order cancelled'),
+    onError: useErrorToast(),
   });
 
   // After a lost reply, an order is on the server and still in the outbox.
@@ -21,14 +22,14 @@ export function usePastOrders() {
     .reverse();
 
   async function cancel({id, lines}: BagOrder) {
-    const isSure = await confirm({
+    const isConfirmed = await confirm({
       title: 'Cancel this order?',
       message: bagsInWords(lines),
       confirmLabel: 'Cancel order',
       cancelLabel: 'Keep order',
       danger: true,
     });
-    if (isSure) cancelling.mutate({params: {id}});
+    if (isConfirmed) cancelMutation.mutate({params: {id}});
   }
 
   return {orders, unsent, cancel};

@@ -15,6 +15,7 @@ import {Text} from '@/components/ui/text';
 import type {Tone} from '@/components/ui/theme';
 import {usePages} from '@/shared/api';
 import {useFleetClock} from '@/shared/lib';
+import type {ScreenParams} from '@/shared/navigation';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
@@ -45,7 +46,7 @@ function ChangeRow({change}: {change: LoggedChange}) {
   );
 }
 
-export function ChangeLogScreen({personId}: {personId?: string}) {
+export function ChangeLogScreen({personId}: ScreenParams['ChangeLog']) {
   const clock = useFleetClock();
   const changes = usePages(routes.listChanges, {query: {personId}});
   const about = personId ? changes.items[0]?.subjectName : 'People, keys and fleet settings';

@@ -1,8 +1,8 @@
 import {routes, type DocumentFilter} from '@vanside/contract';
 import {useState} from 'react';
 import type {Choice} from '@/components/ui/chip';
+import {useDriverName} from '@/entities/person';
 import {usePages, useRead} from '@/shared/api';
-import {useDriverName} from './useDriverName';
 
 export function useFleetDocuments(driverId?: string) {
   const [filter, setFilter] = useState<DocumentFilter>();

@@ -1,7 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {documentReasonBody, routes} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
-import {useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 import {useRecordUpdate} from './useRecordUpdate';
 
 const resolver = yupResolver(documentReasonBody);
@@ -21,19 +21,13 @@ const MUTATIONS = {
 
 export type ActionWithReason = keyof typeof MUTATIONS;
 
-export function useReasonForm(id: string, action: ActionWithReason) {
+export function useReasonForm(id: string, action: ActionWithReason, onClose: () => void) {
   const {route, actionLabel, successMessage} = MUTATIONS[action];
   const form = useForm({resolver, defaultValues: {reason: ''}});
-  const mutation = useWrite(route, {
+  return useFormSubmit(form, {
     action: actionLabel,
+    sendValues: (api, body) => api.call(route, {params: {id}, body}),
     onSuccess: useRecordUpdate(successMessage),
+    onClose,
   });
-
-  return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    isSubmitting: mutation.isPending,
-    errorMessage: mutation.error?.message,
-    submitReason: form.handleSubmit(body => mutation.mutate({params: {id}, body})),
-  };
 }

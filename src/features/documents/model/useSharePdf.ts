@@ -1,12 +1,11 @@
 import {documentFileName, routes, type IssuedDocument} from '@vanside/contract';
-import {useToast} from '@/components/ui/toast';
-import {messageOf, useOnlineAction} from '@/shared/api';
+import {useOnlineAction} from '@/shared/api';
 import {useDevice} from '@/shared/device';
 import {useFleetClock} from '@/shared/lib';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 export function useSharePdf({id, kind, createdAt}: IssuedDocument) {
   const device = useDevice();
-  const showToast = useToast();
   const {wallTime} = useFleetClock();
 
   const mutation = useOnlineAction(
@@ -15,7 +14,7 @@ export function useSharePdf({id, kind, createdAt}: IssuedDocument) {
       const name = documentFileName(kind, wallTime(createdAt).date);
       await device.share({name, type: 'application/pdf', content});
     },
-    {action: 'Making the PDF', onError: error => showToast(messageOf(error), {tone: 'danger'})},
+    {action: 'Making the PDF', onError: useErrorToast()},
   );
   return {sharePdf: () => mutation.mutate(), isSharing: mutation.isPending};
 }

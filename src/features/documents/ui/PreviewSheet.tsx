@@ -4,9 +4,9 @@ import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {Sheet} from '@/components/ui/sheet';
 import {Text} from '@/components/ui/text';
+import {useDriverName} from '@/entities/person';
 import {useMe} from '@/shared/auth';
 import {useToday} from '@/shared/lib';
-import {useDriverName} from '../model/useDriverName';
 import {DocumentText} from './DocumentText';
 
 interface PreviewSheetProps {

@@ -2,24 +2,20 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {fleetSettingsBody, routes, type FleetSettings} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 
 const resolver = yupResolver(fleetSettingsBody);
 
-export type SettingsControl = ReturnType<typeof useSettingsForm>['form']['control'];
+export type SettingsControl = ReturnType<typeof useSettingsForm>['control'];
 
 /** Saves only the settings that it was given, so two people editing others undo nothing. */
-export function useSettingsForm(defaultValues: FleetSettings, onSaved: () => void) {
-  const toast = useToast();
+export function useSettingsForm(defaultValues: FleetSettings, onClose: () => void) {
+  const showToast = useToast();
   const form = useForm({resolver, defaultValues});
-  const saving = useWrite(routes.updateFleet, {
+  return useFormSubmit(form, {
     action: 'Saving',
-    onSuccess() {
-      toast('Settings saved');
-      onSaved();
-    },
-    onError: error => showErrorOnForm(form, error),
+    sendValues: (api, body) => api.call(routes.updateFleet, {body}),
+    onSuccess: () => showToast('Settings saved'),
+    onClose,
   });
-
-  return {form, isSaving: saving.isPending, save: form.handleSubmit(body => saving.mutate({body}))};
 }

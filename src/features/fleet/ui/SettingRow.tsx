@@ -1,11 +1,9 @@
 import type {FleetSettings} from '@vanside/contract';
 import type {LucideIcon} from 'lucide-react-native';
 import {useState, type ReactNode} from 'react';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
-import {Sheet} from '@/components/ui/sheet';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useSettingsForm, type SettingsControl} from '../model/useSettingsForm';
 
 interface SettingForm {
@@ -15,22 +13,18 @@ interface SettingForm {
   children: (control: SettingsControl) => ReactNode;
 }
 
-function SettingSheet({values, children, ...sheet}: SettingForm & {onClose: () => void}) {
-  const {form, isSaving, save} = useSettingsForm(values, sheet.onClose);
-  const {isDirty, errors} = form.formState;
+function SettingSheet({
+  values,
+  children,
+  onClose,
+  ...sheetProps
+}: SettingForm & {onClose: () => void}) {
+  const {control, ...form} = useSettingsForm(values, onClose);
+
   return (
-    <Sheet
-      {...sheet}
-      open
-      dirty={isDirty}
-      footer={
-        <>
-          {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
-          <Button label="Save" busy={isSaving} onPress={save} />
-        </>
-      }>
-      {children(form.control)}
-    </Sheet>
+    <FormSheet {...sheetProps} form={form} submitLabel="Save">
+      {children(control)}
+    </FormSheet>
   );
 }
 

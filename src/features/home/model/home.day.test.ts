@@ -1,26 +1,12 @@
-import {MINUTE_MS, type Assignment, type Today} from '@vanside/contract';
+import {MINUTE_MS, type Today} from '@vanside/contract';
+import {buildAssignment} from '../../../../test/home-fixtures';
 import {rolledOver} from './rollOver';
 import {documentsToSign, greeting, timeUntilShift} from './words';
 
-const routeOn = (date: string): Assignment => ({
-  id: date,
-  driverId: 'maya',
-  date,
-  routeCode: 'CX142',
-  station: 'DWA7 Kent',
-  shiftStart: '09:50',
-  wave: null,
-  vanId: 'V-218',
-  staging: null,
-  version: 1,
-  updatedAt: '2027-01-06T15:00:00.000Z',
-  seenAt: null,
-});
-
 const THURSDAY: Today = {
   date: '2027-01-07',
-  assignment: routeOn('2027-01-07'),
-  nextAssignment: routeOn('2027-01-09'),
+  assignment: buildAssignment('2027-01-07'),
+  nextAssignment: buildAssignment('2027-01-09'),
   inspection: {id: 'inspection', failCount: 1, performedAt: '2027-01-07T17:13:00.000Z'},
   vanDefects: 1,
   score: {weekStart: '2026-12-27', overall: 88, tier: 'Great', change: 3},

@@ -23,7 +23,7 @@ function ScoreRow(score: Part<'score'>) {
       title={`Weekly score ${score.overall}`}
       subtitle={scoreTrend(score)}
       trailing={<TierBadge tier={score.tier} />}
-      onPress={() => open('Score', {weekStart: score.weekStart})}
+      onPress={() => open('Score', {weekStart: undefined})}
     />
   );
 }

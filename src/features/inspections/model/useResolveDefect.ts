@@ -2,7 +2,7 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {resolveDefectBody, routes, type Inspection} from '@vanside/contract';
 import {useForm, useWatch} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 
 export type ReportedDefect = Inspection['defects'][number];
 
@@ -11,27 +11,22 @@ export interface DefectToResolve {
   defect: ReportedDefect;
 }
 
-export function useResolveDefect({id}: ReportedDefect, onResolved: () => void) {
-  const toast = useToast();
+export function useResolveDefect({id}: ReportedDefect, onClose: () => void) {
+  const showToast = useToast();
   const form = useForm({
     resolver: yupResolver(resolveDefectBody),
     defaultValues: {resolution: 'Repaired', note: '', withRepeats: false},
   });
-  const resolve = useWrite(routes.resolveDefect, {
+  const submission = useFormSubmit(form, {
     action: 'Resolving a defect',
-    onError: error => showErrorOnForm(form, error),
-    onSuccess() {
-      toast('Defect resolved');
-      onResolved();
-    },
+    sendValues: (api, body) => api.call(routes.resolveDefect, {params: {id}, body}),
+    onSuccess: () => showToast('Defect resolved'),
+    onClose,
   });
 
   return {
-    control: form.control,
+    ...submission,
+    isDirty: !!form.formState.dirtyFields.note,
     isRepair: useWatch({control: form.control, name: 'resolution'}) === 'Repaired',
-    hasNote: !!form.formState.dirtyFields.note,
-    problem: form.formState.errors.root?.message,
-    isSaving: resolve.isPending,
-    save: form.handleSubmit(body => resolve.mutate({params: {id}, body})),
   };
 }

@@ -1,11 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {DAY_MS, ITEM_LABELS, MINUTE_MS, routes} from '@vanside/contract';
-import {
-  INSPECTION_DATE,
-  PERFORMED_AT,
-  buildEmptyToday,
-  buildInspection,
-} from '../../../../test/inspection-fixtures';
+import {buildEmptyToday} from '../../../../test/home-fixtures';
+import {INSPECTION_DATE, PERFORMED_AT, buildInspection} from '../../../../test/inspection-fixtures';
 import {renderApp} from '../../../../test/render-app';
 import {refusal} from '../../../../test/scripted-server';
 import {answerMe, testMe} from '../../../../test/sessions';

@@ -1,4 +1,5 @@
 import type {AnnouncementAudience, Thread} from '@vanside/contract';
+import {formatWave} from '@/entities/assignment';
 import type {OutboxItem} from '@/shared/outbox';
 
 const DELETED_ACCOUNT_NAME = /^Former (driver|staff)$/;
@@ -24,6 +25,5 @@ export function formatThreadPreview({preview, driverId}: Thread, userId: string)
 export function formatAudience({audience, wave}: AnnouncementAudience): string {
   if (audience === 'Everyone') return 'Everyone';
   if (audience === 'Routed') return 'Routed today';
-  // Imported values are either "2" or "Wave 2".
-  return `Wave ${wave?.replace(/^wave\s+/i, '')}`;
+  return formatWave(wave ?? '');
 }

@@ -9,12 +9,12 @@ import {
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useConfirm} from '@/components/ui/confirm';
-import {showErrorOnForm, useRead, useWrite} from '@/shared/api';
+import {useFormSubmit, useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {newId} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 
-export function useNewAnnouncement(onSent: () => void) {
+export function useNewAnnouncement(onClose: () => void) {
   const {open} = useNavigate();
   const confirm = useConfirm();
   const [clientId] = useState(newId);
@@ -24,37 +24,35 @@ export function useNewAnnouncement(onSent: () => void) {
   });
   const [audience, wave] = useWatch({control: form.control, name: ['audience', 'wave']});
   const audiences = useRead(routes.listAudiences, undefined, {select: ({items}) => items});
-  const mutation = useWrite(routes.createAnnouncement, {
-    action: 'Announcing',
-    onSuccess({id}) {
-      onSent();
-      open('Announcement', {id});
-    },
-    onError: error => showErrorOnForm(form, error),
-  });
-
   const selectedAudience = audiences.data?.find(
     option => option.audience === audience && option.wave === wave,
   );
   const sendLabel = `Send to ${selectedAudience ? countOf(selectedAudience.driverCount, 'driver') : 'drivers'}`;
 
+  const submission = useFormSubmit(form, {
+    action: 'Announcing',
+    shouldSend: () =>
+      confirm({
+        title: `${sendLabel}?`,
+        message: "An announcement can't be taken back.",
+        confirmLabel: 'Send',
+      }),
+    sendValues: (api, body) => api.call(routes.createAnnouncement, {body}),
+    onSuccess: ({id}) => open('Announcement', {id}),
+    onClose,
+  });
+
   return {
-    form,
+    ...submission,
+    isDirty: !!form.formState.dirtyFields.body,
     audiences,
     selectedAudience,
+    audienceError: form.formState.errors.audience?.message,
     sendLabel,
     kind: deskOf(useMe().role),
-    isSending: mutation.isPending,
-
     selectAudience(option: AnnouncementAudience) {
       form.setValue('wave', option.wave);
       form.setValue('audience', option.audience, {shouldValidate: true});
     },
-
-    submitAnnouncement: form.handleSubmit(async body => {
-      const message = "An announcement can't be taken back.";
-      if (await confirm({title: `${sendLabel}?`, message, confirmLabel: 'Send'}))
-        mutation.mutate({body});
-    }),
   };
 }

@@ -1,9 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
 import {isOnlooker, routes, type Me, type Thread} from '@vanside/contract';
-import {useToast} from '@/components/ui/toast';
 import type {ThreadAddress} from '@/entities/message';
 import {hasStatus, useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {getThreadOptions, type ThreadTarget} from './threadQuery';
 
 function getDriverHeader({fleet}: Me, address?: ThreadAddress) {
@@ -25,11 +25,8 @@ function getStaffHeader({role}: Me, address?: ThreadAddress, thread?: Thread) {
 
 export function useThread(target: ThreadTarget) {
   const me = useMe();
-  const showToast = useToast();
   const query = useQuery(getThreadOptions(useSession(), target));
-  const waiveMutation = useWrite(routes.waiveReply, {
-    onError: error => showToast(error.message, {tone: 'danger'}),
-  });
+  const waiveMutation = useWrite(routes.waiveReply, {onError: useErrorToast()});
 
   const thread = query.data;
   const isDriver = me.role === 'Driver';

@@ -1,17 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {routes, type Role} from '@vanside/contract';
 import {buildMessage, buildThread, createChatPhone} from '../../../../test/messages';
 import {renderApp} from '../../../../test/render-app';
 import {answerMe} from '../../../../test/sessions';
+import {advanceTime, pressText} from '../../../../test/user-actions';
 
 jest.useFakeTimers();
-
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(400));
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await flushTimers();
-}
 
 async function openInbox(role: Role) {
   const phone = createChatPhone([buildMessage(1, {senderId: 'maya'})]);
@@ -20,7 +14,7 @@ async function openInbox(role: Role) {
   phone.server.answer(routes.listThreads, {items: [thread], nextCursor: null});
   phone.server.answer(routes.getThread, thread);
   await renderApp(phone);
-  await flushTimers();
+  await advanceTime(500);
   await pressText('Inbox');
   return phone;
 }
@@ -51,7 +45,7 @@ it.each([
   const {server} = await openInbox(role);
 
   await pressText('Maya Torres');
-  await flushTimers();
+  await advanceTime(500);
 
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
   expect(server.requestsTo(routes.markThreadRead)).toHaveLength(expectedCount);

@@ -1,9 +1,8 @@
 import {useMemo} from 'react';
 import {Text} from '@/components/ui/text';
 import type {Color} from '@/components/ui/theme';
-import {useToast} from '@/components/ui/toast';
 import {useMe} from '@/shared/auth';
-import {useDevice} from '@/shared/device';
+import {useOpenLink} from '@/shared/lib';
 import {splitAtLinks} from '../model/links';
 
 interface LinkedTextProps {
@@ -15,16 +14,9 @@ interface LinkedTextProps {
 }
 
 export function LinkedText({text, tone, linkTone, onLongPress}: LinkedTextProps) {
-  const device = useDevice();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const {phone} = useMe();
   const segments = useMemo(() => splitAtLinks(text, phone), [text, phone]);
-
-  function openLink(href: string) {
-    device
-      .openLink(href)
-      .catch(() => showToast('No app on this phone opens that.', {tone: 'danger'}));
-  }
 
   return (
     <Text tone={tone}>

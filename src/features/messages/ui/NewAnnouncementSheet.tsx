@@ -1,38 +1,32 @@
 import {limits} from '@vanside/contract';
 import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
 import {ChipGroup} from '@/components/ui/chip';
 import {Field} from '@/components/ui/field';
-import {Sheet} from '@/components/ui/sheet';
 import {Skeleton} from '@/components/ui/skeleton';
 import {TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useNewAnnouncement} from '../model/useNewAnnouncement';
 import {formatAudience} from '../model/format';
 
 export function NewAnnouncementSheet({onClose}: {onClose: () => void}) {
   const {
-    form,
+    control,
     audiences,
     selectedAudience,
     selectAudience,
+    audienceError,
     kind,
-    submitAnnouncement,
     sendLabel,
-    isSending,
+    ...form
   } = useNewAnnouncement(onClose);
-  const {errors, dirtyFields} = form.formState;
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title="New announcement"
       description={`It lands in each driver's own ${kind} thread, so replies stay private.`}
-      dirty={!!dirtyFields.body}
-      footer={
-        <Button label={sendLabel} busy={isSending} onPress={() => void submitAnnouncement()} />
-      }>
+      submitLabel={sendLabel}>
       <QueryView query={audiences} skeleton={<Skeleton className="h-16" />}>
         {items =>
           items.length === 0 ? (
@@ -41,7 +35,7 @@ export function NewAnnouncementSheet({onClose}: {onClose: () => void}) {
               message="There is nobody to send to yet. Add drivers on Roster."
             />
           ) : (
-            <Field label="To" error={errors.audience?.message}>
+            <Field label="To" error={audienceError}>
               <ChipGroup
                 wrap
                 label="To"
@@ -57,13 +51,12 @@ export function NewAnnouncementSheet({onClose}: {onClose: () => void}) {
         }
       </QueryView>
       <TextField
-        control={form.control}
+        control={control}
         name="body"
         label="Announcement"
         multiline
         counter={limits.messageChars}
       />
-      {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
-    </Sheet>
+    </FormSheet>
   );
 }

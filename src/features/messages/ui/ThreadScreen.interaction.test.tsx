@@ -1,31 +1,16 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {limits, routes} from '@vanside/contract';
 import {buildMessage, buildThread, createChatPhone} from '../../../../test/messages';
+import {buildPushMessage} from '../../../../test/notifications';
 import {renderApp} from '../../../../test/render-app';
 import type {TestPhone} from '../../../../test/test-phone';
+import {advanceTime, fillField, pressLabel, pressText} from '../../../../test/user-actions';
 
 jest.useFakeTimers();
 
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(400));
-
-async function pressLabel(label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushTimers();
-}
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await flushTimers();
-}
-
-async function typeMessage(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await flushTimers();
-}
-
 async function openMessagesTab(phone: TestPhone) {
   await renderApp(phone);
-  await flushTimers();
+  await advanceTime(500);
   await pressText('Messages');
 }
 
@@ -49,7 +34,7 @@ it('marks the thread read when it opens', async () => {
 
 it('keeps a draft in its own thread', async () => {
   await openThread(createChatPhone());
-  await typeMessage('The gate is');
+  await fillField('Message', 'The gate is');
   await pressLabel('Back');
 
   await pressLabel(/^HR,/);
@@ -59,13 +44,24 @@ it('keeps a draft in its own thread', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('The gate is');
 });
 
+it("reuses the open thread's screen when its notification is tapped", async () => {
+  const phone = createChatPhone([buildMessage(1)]);
+  await openThread(phone);
+  const notification = buildPushMessage({subject: 'thread', subjectId: 'Dispatch'});
+
+  await act(async () => phone.tapNotification(notification));
+  await pressLabel('Back');
+
+  expect(screen.queryByLabelText('Conversation')).toBeNull();
+});
+
 it('sends a double-tapped quick reply once', async () => {
   await openThread(createChatPhone());
   const chip = screen.getByText('Need a rescue');
 
   fireEvent.press(chip);
   fireEvent.press(chip);
-  await flushTimers();
+  await advanceTime(500);
 
   const conversation = within(screen.getByLabelText('Conversation'));
   expect(conversation.getAllByText('Need a rescue')).toHaveLength(1);
@@ -76,7 +72,7 @@ it('sends a library photo with its caption', async () => {
   phone.server.answer(routes.uploadMedia, {key: 'photo-key'});
   await openThread(phone);
 
-  await typeMessage('Cracked mirror');
+  await fillField('Message', 'Cracked mirror');
   await pressLabel('Add a photo');
   await pressLabel('Choose a photo');
   await pressLabel('Send');
@@ -89,7 +85,7 @@ it('sends a library photo with its caption', async () => {
 it('blocks a message over the length limit', async () => {
   await openThread(createChatPhone());
 
-  await typeMessage('x'.repeat(limits.messageChars + 1));
+  await fillField('Message', 'x'.repeat(limits.messageChars + 1));
 
   expect(screen.getByText('A message can be at most 4,000 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Send')).toBeDisabled();
@@ -102,7 +98,7 @@ it('resends a rejected message with the same clientId on Retry', async () => {
   const clientId = listSentMessages(phone)[0]?.clientId ?? null;
   const error = {code: 'invalid', message: 'That was refused.'};
   phone.server.sendFrame({type: 'message.rejected', data: {clientId, error, status: 400}});
-  await flushTimers();
+  await advanceTime(500);
   expect(screen.getByText('Not sent. That was refused.')).toBeOnTheScreen();
 
   await pressText('Retry');

@@ -3,42 +3,43 @@ import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
 import {useEditLocks} from '@/entities/person';
 import {useWrite} from '@/shared/api';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
-/** The ways in which staff open or close a person's way into the app. */
+/** Deactivates or reactivates `person`, and clears their sign-in lock. */
 export function useAccess(person: Person) {
   const {id, name, role} = person;
   const confirm = useConfirm();
-  const toast = useToast();
-  const onError = ({message}: Error) => toast(message, {tone: 'danger'});
+  const showToast = useToast();
+  const onError = useErrorToast();
 
-  const update = useWrite(routes.updatePerson, {
+  const updateMutation = useWrite(routes.updatePerson, {
     onError,
     onSuccess: ({active}) =>
-      toast(active ? `${name} can sign in again` : `${name} was deactivated`),
+      showToast(active ? `${name} can sign in again` : `${name} was deactivated`),
   });
-  const unlock = useWrite(routes.clearSignInLock, {
+  const unlockMutation = useWrite(routes.clearSignInLock, {
     onError,
-    onSuccess: () => toast(`${name} can ask for a new code`),
+    onSuccess: () => showToast(`${name} can ask for a new code`),
   });
-  const setActive = (active: boolean) => update.mutate({params: {id}, body: {active}});
+  const setActive = (active: boolean) => updateMutation.mutate({params: {id}, body: {active}});
 
-  async function deactivate() {
-    const ofRoutes =
+  async function deactivatePerson() {
+    const routeWarning =
       role === 'Driver' ? ' Any route they still have will show as needing cover.' : '';
-    const isSure = await confirm({
+    const isConfirmed = await confirm({
       title: `Deactivate ${name}?`,
-      message: `They are signed out at once and can't sign in. Their records stay.${ofRoutes}`,
+      message: `They are signed out at once and can't sign in. Their records stay.${routeWarning}`,
       confirmLabel: 'Deactivate',
       danger: true,
     });
-    if (isSure) setActive(false);
+    if (isConfirmed) setActive(false);
   }
 
   return {
-    whyNot: useEditLocks(person).active,
-    isChanging: update.isPending,
-    deactivate,
-    reactivate: () => setActive(true),
-    clearLock: () => unlock.mutate({params: {id}}),
+    lockReason: useEditLocks(person).active,
+    isChanging: updateMutation.isPending,
+    deactivatePerson,
+    reactivatePerson: () => setActive(true),
+    clearLock: () => unlockMutation.mutate({params: {id}}),
   };
 }

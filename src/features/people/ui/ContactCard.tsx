@@ -1,4 +1,4 @@
-import type {Person} from '@vanside/contract';
+import {deskOf, type Person} from '@vanside/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import {View} from 'react-native';
@@ -49,7 +49,7 @@ export function ContactCard({person}: {person: Person}) {
               icon={MessageCircle}
               label="Message"
               onPress={() =>
-                open('Thread', {driverId: id, kind: me.role === 'HR' ? 'HR' : 'Dispatch'})
+                open('Thread', {driverId: id, driverName: name, kind: deskOf(me.role)})
               }
             />
           )}

@@ -8,6 +8,7 @@ import {IconButton} from '@/components/ui/icon-button';
 import {Text} from '@/components/ui/text';
 import {PersonSheet} from '@/entities/person';
 import {useFleetClock} from '@/shared/lib';
+import type {ScreenParams} from '@/shared/navigation';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useAccess} from '../model/useAccess';
@@ -19,7 +20,7 @@ import {UpcomingRoutes} from './UpcomingRoutes';
 function PersonPage({person}: {person: RouteResponse<typeof routes.getPerson>}) {
   const {active, role, signInLockedUntil} = person;
   const clock = useFleetClock();
-  const {whyNot, isChanging, deactivate, reactivate, clearLock} = useAccess(person);
+  const {lockReason, isChanging, deactivatePerson, reactivatePerson, clearLock} = useAccess(person);
 
   return (
     <>
@@ -35,9 +36,9 @@ function PersonPage({person}: {person: RouteResponse<typeof routes.getPerson>}) 
       <ContactCard person={person} />
       {active && role === 'Driver' && <UpcomingRoutes driver={person} />}
       <RecordLinks person={person} />
-      {whyNot ? (
+      {lockReason ? (
         <Text variant="small" className="text-center">
-          {whyNot}
+          {lockReason}
         </Text>
       ) : (
         <Button
@@ -45,14 +46,14 @@ function PersonPage({person}: {person: RouteResponse<typeof routes.getPerson>}) 
           tone="danger"
           label={active ? 'Deactivate' : 'Reactivate'}
           busy={isChanging}
-          onPress={active ? deactivate : reactivate}
+          onPress={active ? deactivatePerson : reactivatePerson}
         />
       )}
     </>
   );
 }
 
-export function PersonScreen({id}: {id: string}) {
+export function PersonScreen({id}: ScreenParams['Person']) {
   const query = usePerson(id);
   const person = query.data;
   const [isEditing, setEditing] = useState(false);

@@ -4,6 +4,7 @@ import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
 import {applyListFallback, findCachedListItem, useRead, useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import type {DraftDecision} from './useDecisionForm';
 
 export function useRequest(id: string) {
@@ -24,7 +25,7 @@ export function useRequest(id: string) {
   const cancellation = useWrite(routes.cancelRequest, {
     action: 'Cancelling',
     onSuccess: () => showToast('Request cancelled'),
-    onError: ({message}) => showToast(message, {tone: 'danger'}),
+    onError: useErrorToast(),
   });
 
   async function cancelRequest() {

@@ -63,7 +63,7 @@ interface RequestDetailsProps {
 }
 
 export function RequestDetails({request, othersOff, isDriver}: RequestDetailsProps) {
-  const {startDate, endDate} = request;
+  const {driverId, driverName, startDate, endDate} = request;
   const {open} = useNavigate();
   const isPending = awaitsDecision(request);
   // Account deletion keeps the dates of approved leave and empties its `reason`.
@@ -103,7 +103,7 @@ export function RequestDetails({request, othersOff, isDriver}: RequestDetailsPro
           variant="outline"
           icon={MessageCircle}
           label={isDriver ? 'Message HR' : 'Message the driver'}
-          onPress={() => open('Thread', {driverId: request.driverId, kind: 'HR'})}
+          onPress={() => open('Thread', {driverId, driverName, kind: 'HR'})}
         />
       )}
     </>

@@ -1,14 +1,13 @@
 import {routes} from '@vanside/contract';
 import {useConfirm} from '@/components/ui/confirm';
-import {useToast} from '@/components/ui/toast';
-import {messageOf, useWrite} from '@/shared/api';
+import {useWrite} from '@/shared/api';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 export function useConfirmNoEvents() {
   const confirm = useConfirm();
-  const toast = useToast();
   const mutation = useWrite(routes.confirmNoEvents, {
     action: 'Confirming',
-    onError: error => toast(messageOf(error), {tone: 'danger'}),
+    onError: useErrorToast(),
   });
 
   return async (weekStart: string) => {

@@ -17,7 +17,7 @@ import {
 import {useForm, useWatch} from 'react-hook-form';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {showErrorOnForm, useFormSubmit, useWrite} from '@/shared/api';
 import {useToday} from '@/shared/lib';
 
 export interface ScoreFormTarget extends Pick<DriverWeek, 'driverId' | 'name' | 'score'> {
@@ -46,7 +46,7 @@ const formatSaveResult = (entry: ScoreEntry) =>
 
 export function useScoreForm(target: ScoreFormTarget, onClose: () => void) {
   const {driverId, name, weekStart, score} = target;
-  const toast = useToast();
+  const showToast = useToast();
   const confirm = useConfirm();
   const weekLabel = weekInWords(weekStart, useToday());
 
@@ -57,36 +57,36 @@ export function useScoreForm(target: ScoreFormTarget, onClose: () => void) {
   const form = useForm({resolver, defaultValues});
   const values = pickMetrics(useWatch({control: form.control}));
 
-  function closeWithToast(message: string) {
-    onClose();
-    toast(message);
-  }
-  const showError = (error: Error) => showErrorOnForm(form, error);
-  const saveMutation = useWrite(routes.saveScore, {
-    action: 'Saving a score',
-    onError: showError,
-    onSuccess: entry => closeWithToast(formatSaveResult(entry)),
-  });
-  const removeMutation = useWrite(routes.removeScore, {
-    action: 'Removing a score',
-    onError: showError,
-    onSuccess: () => closeWithToast('Score removed'),
-  });
   const params = {id: driverId, weekStart};
 
-  function saveScore(body: TypedScore) {
+  function validateMetrics(body: TypedScore): boolean {
     // The server keeps the stored value of a null metric, so clearing one would have no effect.
     const clearedMetric = METRICS.find(
       metric => metric !== 'safetyEvents' && defaultValues[metric] !== null && body[metric] == null,
     );
     if (clearedMetric) {
       form.setError(clearedMetric, {message: 'Enter a figure.'}, {shouldFocus: true});
-    } else if (METRICS.every(metric => body[metric] == null)) {
-      form.setError('root', {message: 'Enter at least one figure.'});
-    } else {
-      saveMutation.mutate({params, body});
+      return false;
     }
+    if (METRICS.every(metric => body[metric] == null)) {
+      form.setError('root', {message: 'Enter at least one figure.'});
+      return false;
+    }
+    return true;
   }
+
+  const submission = useFormSubmit(form, {
+    action: 'Saving a score',
+    shouldSend: validateMetrics,
+    sendValues: (api, body) => api.call(routes.saveScore, {params, body}),
+    onSuccess: entry => showToast(formatSaveResult(entry)),
+    onClose,
+  });
+  const removeMutation = useWrite(routes.removeScore, {
+    action: 'Removing a score',
+    onSuccess: () => showToast('Score removed'),
+    onError: error => showErrorOnForm(form, error),
+  });
 
   async function removeScore() {
     const isConfirmed = await confirm({
@@ -95,16 +95,15 @@ export function useScoreForm(target: ScoreFormTarget, onClose: () => void) {
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (isConfirmed) removeMutation.mutate({params});
+    if (isConfirmed) removeMutation.mutate({params}, {onSuccess: onClose});
   }
 
   return {
-    form,
+    ...submission,
     weekLabel,
     countedEvents,
     submitLabel: formatSubmitLabel({...values, safetyEvents: values.safetyEvents ?? countedEvents}),
-    isPending: saveMutation.isPending || removeMutation.isPending,
-    submitForm: form.handleSubmit(saveScore),
+    isSubmitting: submission.isSubmitting || removeMutation.isPending,
     removeScore,
   };
 }

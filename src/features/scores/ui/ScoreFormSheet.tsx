@@ -1,26 +1,20 @@
 import {METRIC_LABELS} from '@vanside/contract';
 import {View} from 'react-native';
-import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {Text} from '@/components/ui/text';
 import {NumberField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useScoreForm, type ScoreFormTarget} from '../model/useScoreForm';
 
 export function ScoreFormSheet({target, onClose}: {target: ScoreFormTarget; onClose: () => void}) {
-  const {form, weekLabel, countedEvents, submitLabel, isPending, submitForm, removeScore} =
-    useScoreForm(target, onClose);
-  const {errors, isDirty} = form.formState;
-  const fieldProps = {control: form.control, className: 'shrink grow basis-36'};
+  const {control, weekLabel, countedEvents, submitLabel, removeScore, ...form} = useScoreForm(
+    target,
+    onClose,
+  );
+  const fieldProps = {control, className: 'shrink grow basis-36'};
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={target.name}
-      description={weekLabel}
-      dirty={isDirty}
-      footer={<Button label={submitLabel} busy={isPending} onPress={submitForm} />}>
+    <FormSheet form={form} title={target.name} description={weekLabel} submitLabel={submitLabel}>
       <View className="flex-row flex-wrap gap-3">
         <NumberField
           {...fieldProps}
@@ -51,17 +45,16 @@ export function ScoreFormSheet({target, onClose}: {target: ScoreFormTarget; onCl
         The driver sees the score once all four are known. Leave safety events empty to count them
         from that week's events.
       </Text>
-      {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
       {target.score && (
         <Button
           variant="ghost"
           tone="danger"
           size="medium"
           label="Remove this score"
-          disabled={isPending}
+          disabled={form.isSubmitting}
           onPress={removeScore}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import {Badge} from '@/components/ui/badge';
 import {Checkbox} from '@/components/ui/checkbox';
 import {Spinner} from '@/components/ui/spinner';
 import {Text} from '@/components/ui/text';
+import {formatWave} from '@/entities/assignment';
 import {useFleetClock} from '@/shared/lib';
 import {OrderNotes} from '../OrderNotes';
 
@@ -18,7 +19,7 @@ interface OpenOrderRowProps {
 export function OpenOrderRow({order, isSelected, isBusy, onSelect, onFulfill}: OpenOrderRowProps) {
   const {driverName, vanId, wave, lines, createdAt} = order;
   const clock = useFleetClock();
-  const facts = [vanId ?? 'No van today', wave && `Wave ${wave}`, clock.timeOrDayOf(createdAt)];
+  const facts = [vanId ?? 'No van today', wave && formatWave(wave), clock.timeOrDayOf(createdAt)];
 
   return (
     <View className="-ml-3 flex-row items-start">

@@ -6,6 +6,7 @@ import {Button} from '@/components/ui/button';
 import {ChipGroup} from '@/components/ui/chip';
 import {Input} from '@/components/ui/input';
 import {SectionTitle} from '@/components/ui/section-title';
+import {formatWave} from '@/entities/assignment';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {useOpenOrders} from '../../model/useOpenOrders';
@@ -16,7 +17,7 @@ import {TotalsCard} from './TotalsCard';
 function buildWaveOptions(waves: string[], chosen?: string) {
   return [...new Set([undefined, ...waves, chosen])].map(value => ({
     value,
-    label: value ? `Wave ${value}` : 'All',
+    label: value ? formatWave(value) : 'All',
   }));
 }
 

@@ -1,12 +1,11 @@
 import {BAG_DRAWINGS, type BagDrawing, type BagType} from '@vanside/contract';
 import {View} from 'react-native';
-import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {Field} from '@/components/ui/field';
 import {Pressable} from '@/components/ui/pressable';
-import {Sheet} from '@/components/ui/sheet';
 import {TextField} from '@/shared/ui/fields';
 import {useField} from '@/shared/ui/fields/useField';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useBagTypeForm} from '../../model/useBagTypeForm';
 import {BagArt} from '../BagArt';
 
@@ -20,33 +19,27 @@ const DRAWING_NAMES: Record<BagDrawing, string> = {
 };
 
 export function BagTypeSheet({type, onClose}: {type?: BagType; onClose: () => void}) {
-  const {control, problem, ...form} = useBagTypeForm(type, onClose);
-  const {value: chosen, onChange: choose} = useField(control, 'drawing');
+  const {control, ...form} = useBagTypeForm(type, onClose);
+  const {value: selectedDrawing, onChange: selectDrawing} = useField(control, 'drawing');
 
-  const footer = (
-    <View className="flex-row gap-3">
-      {type && (
-        <Button
-          className="flex-1"
-          variant="outline"
-          tone={type.retiredAt ? 'action' : 'danger'}
-          label={type.retiredAt ? 'Bring back' : 'Retire'}
-          busy={form.isRetiring}
-          onPress={() => form.toggleRetired(type)}
-        />
-      )}
-      <Button className="flex-1" label="Save" busy={form.isSaving} onPress={form.save} />
-    </View>
+  const retireButton = type && (
+    <Button
+      className="flex-1"
+      variant="outline"
+      tone={type.retiredAt ? 'action' : 'danger'}
+      label={type.retiredAt ? 'Bring back' : 'Retire'}
+      busy={form.isRetiring}
+      onPress={form.toggleRetired}
+    />
   );
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title={type ? 'Edit bag type' : 'New bag type'}
       description={type && 'Past orders keep the name they were placed under.'}
-      dirty={form.isDirty}
-      onClose={onClose}
-      footer={footer}>
+      submitLabel="Save"
+      secondaryButton={retireButton}>
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="description" label="Description (optional)" />
       <Field label="Drawing">
@@ -56,15 +49,14 @@ export function BagTypeSheet({type, onClose}: {type?: BagType; onClose: () => vo
               key={drawing}
               role="radio"
               aria-label={DRAWING_NAMES[drawing]}
-              aria-checked={drawing === chosen}
-              onPress={() => choose(drawing)}
-              className={`grow basis-[30%] items-center rounded-card border-2 py-1.5 ${drawing === chosen ? 'border-action bg-action-tint' : 'border-transparent'}`}>
+              aria-checked={drawing === selectedDrawing}
+              onPress={() => selectDrawing(drawing)}
+              className={`grow basis-[30%] items-center rounded-card border-2 py-1.5 ${drawing === selectedDrawing ? 'border-action bg-action-tint' : 'border-transparent'}`}>
               <BagArt drawing={drawing} />
             </Pressable>
           ))}
         </View>
       </Field>
-      {!!problem && <Banner tone="danger" message={problem} />}
-    </Sheet>
+    </FormSheet>
   );
 }

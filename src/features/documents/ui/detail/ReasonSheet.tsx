@@ -1,8 +1,6 @@
 import {limits} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useReasonForm, type ActionWithReason} from '../../model/useReasonForm';
 
 const SHEET_CONTENT = {
@@ -10,12 +8,13 @@ const SHEET_CONTENT = {
     title: 'Decline to sign',
     description:
       'Your reason stays with the document, where dispatch and HR can read it. You can still sign later.',
-    button: {label: 'Send reason', variant: 'primary'},
+    submitLabel: 'Send reason',
   },
   withdraw: {
     title: 'Withdraw this document?',
     description: "The driver sees your reason and no longer has to sign. This can't be undone.",
-    button: {label: 'Withdraw document', variant: 'danger'},
+    submitLabel: 'Withdraw document',
+    submitVariant: 'danger',
   },
 } as const;
 
@@ -26,25 +25,10 @@ interface ReasonSheetProps {
 }
 
 export function ReasonSheet({documentId, action, onClose}: ReasonSheetProps) {
-  const {control, isDirty, isSubmitting, errorMessage, submitReason} = useReasonForm(
-    documentId,
-    action,
-  );
-  const {title, description, button} = SHEET_CONTENT[action];
+  const {control, ...form} = useReasonForm(documentId, action, onClose);
 
   return (
-    <Sheet
-      open
-      title={title}
-      description={description}
-      onClose={onClose}
-      dirty={isDirty}
-      footer={
-        <>
-          {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
-          <Button {...button} busy={isSubmitting} onPress={submitReason} />
-        </>
-      }>
+    <FormSheet form={form} {...SHEET_CONTENT[action]}>
       <TextField
         control={control}
         name="reason"
@@ -52,6 +36,6 @@ export function ReasonSheet({documentId, action, onClose}: ReasonSheetProps) {
         multiline
         counter={limits.noteChars}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,12 +3,11 @@ import type {ReactNode} from 'react';
 import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {ProgressBar} from '@/components/ui/progress-bar';
-import {useToast} from '@/components/ui/toast';
 import type {QueuedInspection} from '@/entities/inspection';
-import {messageOf} from '@/shared/api';
 import {useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import {Screen} from '@/shared/ui/Screen';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {checklistOf} from '../../model/courier';
 import {vanInWords} from '../../model/words';
 import {ReportBody} from './ReportBody';
@@ -23,15 +22,15 @@ export function QueuedReport({queued, actions, onEdit}: QueuedReportProps) {
   const {clientId, payload, parkedReason, progress} = queued;
   const {outbox} = useSession();
   const clock = useFleetClock();
-  const toast = useToast();
-  const edit = () => onEdit(queued).catch(error => toast(messageOf(error), {tone: 'danger'}));
+  const showError = useErrorToast();
+  const editReport = () => onEdit(queued).catch(showError);
 
   return (
     <Screen
       title="Inspection"
       subtitle={`${vanInWords(payload.vanId)} · ${clock.dayAndTimeOf(payload.performedAt)}`}
       actions={actions}
-      footer={!!parkedReason && <Button label="Edit and send again" onPress={edit} />}>
+      footer={!!parkedReason && <Button label="Edit and send again" onPress={editReport} />}>
       {parkedReason ? (
         <Banner
           tone="danger"

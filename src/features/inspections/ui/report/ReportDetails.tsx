@@ -7,14 +7,11 @@ import {Avatar} from '@/components/ui/avatar';
 import {Card} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
-import {useToast} from '@/components/ui/toast';
-import {useDevice} from '@/shared/device';
-import {useFleetClock} from '@/shared/lib';
+import {useFleetClock, useOpenLink} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 
 function LocationRow({location}: Pick<Inspection, 'location'>) {
-  const {openLink} = useDevice();
-  const toast = useToast();
+  const openLink = useOpenLink();
   if (!location) {
     return (
       <ListRow
@@ -26,9 +23,7 @@ function LocationRow({location}: Pick<Inspection, 'location'>) {
 
   const {latitude, longitude} = location;
   const showOnMap = () =>
-    openLink(`https://www.openstreetmap.org/?mlat=${latitude}&mlon=${longitude}&zoom=17`).catch(
-      () => toast("We couldn't open the map.", {tone: 'danger'}),
-    );
+    openLink(`https://www.openstreetmap.org/?mlat=${latitude}&mlon=${longitude}&zoom=17`);
   return (
     <ListRow
       chevron

@@ -54,7 +54,7 @@ export function FailedInspectionCard({inspection, onResolve}: FailedInspectionCa
 
   function openThread() {
     const draft = `About the ${failedItemsLabel.toLowerCase()} on ${vanId ?? 'your van'}: `;
-    open('Thread', {driverId, kind: 'Dispatch', draft});
+    open('Thread', {driverId, driverName, kind: 'Dispatch', draft});
   }
 
   return (

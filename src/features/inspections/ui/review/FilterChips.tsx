@@ -1,13 +1,12 @@
-import type {LucideIcon} from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Truck from 'lucide-react-native/icons/truck';
 import User from 'lucide-react-native/icons/user';
-import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
-import {Chip, ChipRow} from '@/components/ui/chip';
+import {ChipRow} from '@/components/ui/chip';
 import {DriverSheet} from '@/entities/person';
 import {useFleetClock} from '@/shared/lib';
 import {DateSheet} from '@/shared/ui/DateSheet';
+import {FilterChip} from '@/shared/ui/FilterChip';
 import {PickerSheet} from '@/shared/ui/PickerSheet';
 import type {InspectionFilters} from '../../model/useFailedInspections';
 import {useVans} from '../../model/useVan';
@@ -30,7 +29,6 @@ interface FilterChipsProps {
   children: ReactNode;
 }
 
-/** An unset filter's chip opens its picker. A set filter's chip clears it. */
 export function FilterChips({
   filters: {date, driver, vanId},
   onChange,
@@ -40,31 +38,27 @@ export function FilterChips({
   const [activePicker, setActivePicker] = useState<keyof InspectionFilters>();
   const closePicker = () => setActivePicker(undefined);
 
-  function renderChip(
-    name: keyof InspectionFilters,
-    label: string,
-    icon: LucideIcon,
-    value?: string,
-  ) {
-    return value ? (
-      <Chip
-        selected
-        icon={X}
-        label={value}
-        aria-label={`Clear ${value}`}
-        onPress={() => onChange({[name]: undefined})}
-      />
-    ) : (
-      <Chip outlined icon={icon} label={label} onPress={() => setActivePicker(name)} />
-    );
-  }
+  const getChipHandlers = (name: keyof InspectionFilters) => ({
+    onOpen: () => setActivePicker(name),
+    onClear: () => onChange({[name]: undefined}),
+  });
 
   return (
     <>
       <ChipRow>
-        {renderChip('date', 'Day', Calendar, date && clock.day(date))}
-        {renderChip('driver', 'Driver', User, driver?.name)}
-        {renderChip('vanId', 'Van', Truck, vanId)}
+        <FilterChip
+          label="Day"
+          icon={Calendar}
+          valueLabel={date && clock.day(date)}
+          {...getChipHandlers('date')}
+        />
+        <FilterChip
+          label="Driver"
+          icon={User}
+          valueLabel={driver?.name}
+          {...getChipHandlers('driver')}
+        />
+        <FilterChip label="Van" icon={Truck} valueLabel={vanId} {...getChipHandlers('vanId')} />
         {children}
       </ChipRow>
       <DateSheet
@@ -76,6 +70,7 @@ export function FilterChips({
         onClose={closePicker}
       />
       <DriverSheet
+        includeInactive
         open={activePicker === 'driver'}
         onPick={person => onChange({driver: person})}
         onClose={closePicker}

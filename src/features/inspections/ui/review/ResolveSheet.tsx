@@ -1,8 +1,6 @@
 import {DEFECT_RESOLUTIONS, ITEM_LABELS, countOf} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {ChoiceField, SwitchField, TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useResolveDefect, type DefectToResolve} from '../../model/useResolveDefect';
 import {RESOLUTION_LABELS} from '../../model/words';
 
@@ -13,18 +11,16 @@ export function ResolveSheet({
   defect,
   onClose,
 }: DefectToResolve & {onClose: () => void}) {
-  const {control, isRepair, hasNote, problem, isSaving, save} = useResolveDefect(defect, onClose);
+  const {control, isRepair, ...form} = useResolveDefect(defect, onClose);
   const {vanId, items} = inspection;
   const label = ITEM_LABELS[defect.item];
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title={vanId ? `${label} on ${vanId}` : label}
       description={items.find(({item}) => item === defect.item)?.note ?? undefined}
-      dirty={hasNote}
-      onClose={onClose}
-      footer={<Button label="Resolve defect" busy={isSaving} onPress={save} />}>
+      submitLabel="Resolve defect">
       <ChoiceField control={control} name="resolution" label="Outcome" options={OUTCOMES} />
       <TextField
         control={control}
@@ -43,7 +39,6 @@ export function ResolveSheet({
           hint={`Also resolve ${countOf(defect.repeats, 'other open report')} of ${label.toLowerCase()} on this van.`}
         />
       )}
-      {!!problem && <Banner tone="danger" message={problem} />}
-    </Sheet>
+    </FormSheet>
   );
 }
