@@ -1,5 +1,5 @@
 import type {Assignment} from '@vanside/contract';
-import {routeNotices} from '../../server/src/features/assignments/notices';
+import {buildRouteNotices} from '../../server/src/features/assignments/notifications';
 import {notify} from '../../server/src/features/notifications';
 import {sql} from '../../server/src/platform/db';
 import {dateIn} from '../../server/src/platform/fleet-time';
@@ -16,7 +16,7 @@ export const seedNotifications: DemoSeed = async (fleet, {db}) => {
   for (const assignment of unannouncedRoutes) {
     const assignedAt = new Date(assignment.updatedAt);
     const assignedOn = dateIn(fleet.timezone, assignedAt);
-    await notify(db, routeNotices([{status: 'new', assignment}], assignedOn), assignedAt);
+    await notify(db, buildRouteNotices([{status: 'new', assignment}], assignedOn), assignedAt);
   }
 
   await db.run(sql`

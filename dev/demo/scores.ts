@@ -1,5 +1,5 @@
 import {addDays, weekStartOf, type Metrics} from '@vanside/contract';
-import {saveScores} from '../../server/src/features/scores/publishing';
+import {saveScores} from '../../server/src/features/scores/save';
 import {loadWeeks} from '../../server/src/features/scores/weeks';
 import type {DemoSeed} from './fleet';
 

@@ -15,3 +15,4 @@ create table change_log (
 
 create index on change_log (fleet_id, created_at, id);
 create index on change_log (person_id, created_at, id);
+create index on change_log (fleet_id) where role = 'HR';

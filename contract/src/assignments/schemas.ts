@@ -6,12 +6,12 @@ import {
   aTime,
   anId,
   anInstant,
+  clearable,
   oneOf,
   textField,
   timeField,
   timeInWords,
 } from '../core';
-import {clearable} from '../core/clearable';
 
 const CODE_CHARS = 40;
 const PLACE_CHARS = 100;

@@ -1,6 +1,14 @@
 import {object, type InferType} from 'yup';
-import {choiceField, dateField, flagField, idField, limits, listField, textField} from '../core';
-import {clearable} from '../core/clearable';
+import {
+  choiceField,
+  clearable,
+  dateField,
+  flagField,
+  idField,
+  limits,
+  listField,
+  textField,
+} from '../core';
 import {bagCountsField} from './counts';
 import {BAG_DRAWINGS} from './schemas';
 

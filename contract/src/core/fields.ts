@@ -1,5 +1,5 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
-import {array, boolean, number, object, string, type ISchema} from 'yup';
+import {array, boolean, number, object, string, type ISchema, type StringSchema} from 'yup';
 import {isCalendarDate} from './dates';
 import {withCommas} from './numbers';
 
@@ -36,6 +36,10 @@ export function textField(label: string, maxChars: number) {
       value => !UNSTORABLE.test(value ?? ''),
     );
 }
+
+/** An optional text that is cleared by sending null, or by emptying its field in a form. */
+export const clearable = (field: StringSchema) =>
+  field.transform((sent: unknown) => (sent === '' ? null : sent)).nullable();
 
 export function numberField(label: string, min: number, max: number) {
   const outOfRange = `${label} must be from ${withCommas(min)} to ${withCommas(max)}.`;

@@ -5,6 +5,7 @@ import {
   aNumber,
   aString,
   anId,
+  clearable,
   flagField,
   numberField,
   oneOf,
@@ -13,7 +14,6 @@ import {
   textField,
   wholeField,
 } from '../core';
-import {clearable} from '../core/clearable';
 import {HR_STANDINGS} from '../people';
 
 const fleetSchema = object({
@@ -44,7 +44,9 @@ export const FLEET_SETTINGS = [
   'payrollLeaveHours',
 ] as const;
 
-const NOT_A_SITE = 'Enter a full web address, starting with https://.';
+// Not yup's `url()`: its pattern backtracks exponentially on a long invalid hostname.
+const HTTPS_URL = /^https:\/\/[\w-]+(\.[\w-]+)+([:/?#]\S*)?$/i;
+const INVALID_URL = 'Enter a full web address, starting with https://.';
 
 export const fleetSettingsBody = object({
   dispatchPhone: clearable(phoneField()),
@@ -52,11 +54,7 @@ export const fleetSettingsBody = object({
     'Texting unseen routes must be true or false.',
   ),
   leadMinutes: wholeField('The lead time', 0, 240).nullable(),
-  payrollUrl: clearable(
-    textField('The payroll site', 500)
-      .url(NOT_A_SITE)
-      .matches(/^https:\/\//i, NOT_A_SITE),
-  ),
+  payrollUrl: clearable(textField('The payroll site', 500).matches(HTTPS_URL, INVALID_URL)),
   payrollCompanyCode: clearable(
     textField('The company code', 3).matches(
       /^\w{2,3}$/,

@@ -10,6 +10,7 @@ import {
   dateField,
   flagParam,
   idField,
+  listField,
   listOf,
   oneOf,
   textField,
@@ -64,8 +65,8 @@ const driverMatch = object({
 export type DriverMatch = InferType<typeof driverMatch>;
 
 export const importRevision = importOptions.shape({
-  columns: array(columnChoice).max(50),
-  matches: array(driverMatch).max(100),
+  columns: listField(columnChoice, 50, 'Change at most 50 columns at a time.'),
+  matches: listField(driverMatch, 100, 'Match at most 100 drivers at a time.'),
 });
 export type ImportRevision = InferType<typeof importRevision>;
 

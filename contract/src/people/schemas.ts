@@ -6,13 +6,13 @@ import {
   anId,
   anInstant,
   choiceField,
+  clearable,
   flagField,
   limits,
   oneOf,
   phoneField,
   textField,
 } from '../core';
-import {clearable} from '../core/clearable';
 
 const OUTSIDE_ID_CHARS = 100;
 

@@ -5,7 +5,7 @@ import {enqueue, type Job} from '../../platform/jobs';
 import {announceChange, staffAnd} from '../../platform/live';
 import {recordChanges, type Actor} from '../change-log';
 import {anonymiseDocuments} from '../documents';
-import {forgetInImports} from '../imports';
+import {deleteImportedPersonData} from '../imports';
 import {discardMedia} from '../media';
 import {lockRoster, rememberDeletedAccount} from '../people';
 import {clearSignInLock, endSessionsOf} from '../sign-in';
@@ -69,7 +69,7 @@ export async function deleteAccount(
   );
 
   await endSessionsOf(tx, [personId]);
-  await forgetInImports(tx, personId);
+  await deleteImportedPersonData(tx, personId);
   await rememberDeletedAccount(tx, secret, person);
   if (person.phone) await clearSignInLock(tx, secret, person.phone);
   await tx.run(sql`

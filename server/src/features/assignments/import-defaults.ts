@@ -1,7 +1,7 @@
 import {addDays, timeInWords, type OfferedOptions} from '@vanside/contract';
 import {sql} from '../../platform/db';
 import {RowProblem, dateInName, type ImportContext} from '../imports';
-import type {ImportedRow} from './columns';
+import type {ImportedRow} from './import-columns';
 import {getDriverDayKey, type AssignmentRow} from './plan';
 import {findAssignments} from './queries';
 

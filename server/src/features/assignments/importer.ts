@@ -4,10 +4,10 @@ import {changedFields} from '../../platform/records';
 import {saveFleetSettings} from '../fleet';
 import {RowProblem, defineDriverImporter, onceEach, type Verdict} from '../imports';
 import {lockRoster} from '../people';
-import {columns} from './columns';
+import {columns} from './import-columns';
 import {applyDefaults, loadImportDefaults} from './import-defaults';
 import {findImportWarnings} from './import-warnings';
-import {DETAIL_NAMES, formatDetailValue} from './notices';
+import {DETAIL_NAMES, formatDetailValue} from './notifications';
 import {getDriverDayKey, planAssignments, type AssignmentRow, type AssignmentSave} from './plan';
 import {writeAssignmentSaves} from './save';
 

@@ -2,7 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
 export {routesImporter} from './importer';
-export {routeInWords} from './notices';
+export {formatRouteDetails} from './notifications';
 export {assignmentJson} from './queries';
 export {openDefectsOn} from './warnings';
 

@@ -1,6 +1,13 @@
 import type {Assignment, Person} from '@vanside/contract';
 import {inScope, type Caller} from '../../platform/caller';
-import {raw, selectPage, sql, type Db} from '../../platform/db';
+import {
+  formatInstantColumn,
+  formatTimeColumn,
+  selectPage,
+  sql,
+  type Db,
+  type PageQuery,
+} from '../../platform/db';
 
 export interface DriverDay {
   driverId: string;
@@ -14,14 +21,12 @@ export interface StoredAssignment extends Assignment {
 const assignmentColumns = sql`
   id, driver_id, date, route_code, station, shift_start, wave, van_id, staging, version, updated_at, seen_at`;
 
-const instantJson = (column: string) => raw(`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
-
 /** A row of `assignments` as the API writes it, for an answer that nests one. */
 export const assignmentJson = sql`
   json_build_object(
     'id', id, 'driverId', driver_id, 'date', date, 'routeCode', route_code, 'station', station,
-    'shiftStart', to_char(shift_start, 'HH24:MI'), 'wave', wave, 'vanId', van_id, 'staging', staging,
-    'version', version, 'updatedAt', ${instantJson('updated_at')}, 'seenAt', ${instantJson('seen_at')})`;
+    'shiftStart', ${formatTimeColumn('shift_start')}, 'wave', wave, 'vanId', van_id, 'staging', staging,
+    'version', version, 'updatedAt', ${formatInstantColumn('updated_at')}, 'seenAt', ${formatInstantColumn('seen_at')})`;
 
 export function findOwnAssignment(db: Db, {personId}: Caller, date: string) {
   return db.first<Assignment>(sql`
@@ -32,7 +37,7 @@ export function listAssignmentsFrom(
   db: Db,
   caller: Caller,
   {driverId, date}: DriverDay,
-  page: {limit: number; cursor?: string},
+  page: PageQuery,
 ) {
   const select = sql`
     select ${assignmentColumns} from assignments

@@ -6,7 +6,7 @@ import {dateIn} from '../../platform/fleet-time';
 import {announceChange, staffAnd} from '../../platform/live';
 import {notify} from '../notifications';
 import {lockRoster} from '../people';
-import {routeNotices, type RouteChange} from './notices';
+import {buildRouteNotices, type RouteChange} from './notifications';
 import {planAssignments, type AssignmentRow, type AssignmentSave} from './plan';
 import {
   deleteAssignment,
@@ -23,14 +23,14 @@ const asAnswer = ({startFromDeparture: _, ...assignment}: StoredAssignment): Ass
 const needsWriting = ({status, assignment, before}: AssignmentSave) =>
   status !== 'unchanged' || assignment.startFromDeparture !== before?.startFromDeparture;
 
-async function tellDrivers(
+async function notifyRouteChanges(
   tx: Db,
   {fleetId, timezone}: FleetScope,
   changes: RouteChange[],
   now: Date,
 ) {
   if (changes.length === 0) return;
-  await notify(tx, routeNotices(changes, dateIn(timezone, now)), now);
+  await notify(tx, buildRouteNotices(changes, dateIn(timezone, now)), now);
   const driverIds = new Set(changes.map(({assignment}) => assignment.driverId));
   announceChange(tx, staffAnd(fleetId, [...driverIds]), 'assignments');
 }
@@ -48,7 +48,7 @@ export async function writeAssignmentSaves(
   const assignments = plans.filter(needsWriting).map(({assignment}) => assignment);
   const changes = plans.filter(({status}) => status !== 'unchanged');
   await writeAssignments(tx, scope.fleetId, assignments);
-  await tellDrivers(tx, scope, changes, now);
+  await notifyRouteChanges(tx, scope, changes, now);
 }
 
 /** Saves one row, and throws its problem if it has one. */
@@ -63,7 +63,7 @@ export async function saveAssignment(tx: Db, scope: FleetScope, row: AssignmentR
 
 async function takeAway(tx: Db, scope: FleetScope, day: DriverDay, now: Date) {
   const assignment = found(await deleteAssignment(tx, scope.fleetId, day), 'route');
-  await tellDrivers(tx, scope, [{status: 'removed', assignment}], now);
+  await notifyRouteChanges(tx, scope, [{status: 'removed', assignment}], now);
   return assignment;
 }
 

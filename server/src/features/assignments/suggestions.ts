@@ -1,6 +1,6 @@
 import {addDays, type RouteResponse, type routes} from '@vanside/contract';
 import type {FleetScope} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import {formatTimeColumn, sql, type Db} from '../../platform/db';
 import type {DriverDay} from './queries';
 import {openDefectsOn} from './warnings';
 
@@ -23,7 +23,7 @@ export function suggestDetails(
       where fleet_id = ${fleetId} and date >= ${addDays(today, -RECENT_DAYS)})
     select
       array(select station from recent group by station ${likeliestFirst}) as stations,
-      array(select to_char(shift_start, 'HH24:MI') from recent group by shift_start ${likeliestFirst}) as shift_starts,
+      array(select ${formatTimeColumn('shift_start')} from recent group by shift_start ${likeliestFirst}) as shift_starts,
       array(
         select van_id from recent where van_id is not null group by van_id
         having not bool_or(date = ${date} and driver_id <> ${driverId})

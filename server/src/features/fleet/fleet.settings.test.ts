@@ -43,6 +43,7 @@ test('only what differs is changed and logged, and an empty text clears its sett
 test.each([
   {payrollUrl: 'http://pay.example.com'},
   {payrollUrl: 'pay.example.com'},
+  {payrollUrl: `https://${'a.'.repeat(60)}!`},
   {payrollCompanyCode: '=A1'},
   {payrollLeaveHours: null},
   {leadMinutes: 241},

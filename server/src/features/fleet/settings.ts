@@ -3,7 +3,7 @@ import type {Db} from '../../platform/db';
 import {announceChange, wholeFleet} from '../../platform/live';
 import {changedFields, withGiven} from '../../platform/records';
 import {recordChanges, type Actor} from '../change-log';
-import {holdFleet, writeSettings} from './queries';
+import {lockFleet, writeSettings} from './queries';
 
 /** An absent setting is left alone. */
 export async function saveFleetSettings(
@@ -12,7 +12,7 @@ export async function saveFleetSettings(
   settings: FleetSettings,
   now: Date,
 ): Promise<Fleet> {
-  const before = await holdFleet(tx, actor.fleetId);
+  const before = await lockFleet(tx, actor.fleetId);
   const fleet = withGiven(before, settings, FLEET_SETTINGS);
   const fields = changedFields(before, fleet, FLEET_SETTINGS);
   if (fields.length > 0) {

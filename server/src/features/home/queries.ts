@@ -1,6 +1,6 @@
 import type {Today} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import {formatInstantColumn, sql, type Db} from '../../platform/db';
 import {assignmentJson, openDefectsOn} from '../assignments';
 
 // An older event stays on the Safety tab, but no longer claims a place in the driver's morning.
@@ -13,7 +13,8 @@ export function readToday(db: Db, {personId, fleetId}: Caller, date: string) {
       (select ${assignmentJson} from assignments where driver_id = me and date = today) as assignment,
       (select ${assignmentJson} from assignments where driver_id = me and date > today
         order by date limit 1) as next_assignment,
-      (select json_build_object('id', id, 'failCount', fail_count, 'performedAt', performed_at)
+      (select json_build_object('id', id, 'failCount', fail_count,
+          'performedAt', ${formatInstantColumn('performed_at')})
         from inspections where driver_id = me and date = today) as inspection,
       coalesce((select ${openDefectsOn(fleetId, 'assignments.van_id')}
         from assignments where driver_id = me and date = today), 0) as van_defects,

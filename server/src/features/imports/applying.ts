@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {limits, withCommas} from '@vanside/contract';
 import type {LinkCaller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import {acquireLock, type Db} from '../../platform/db';
 import {tooLarge} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import type {Services} from '../../platform/services';
@@ -10,9 +10,9 @@ import {recordImport} from './history';
 import type {Entry, ImportContext, Importer} from './importer';
 import {countRows} from './judging';
 
-/** Two imports of a kind take turns, so that the second is judged against what the first wrote. */
+/** Serializes a fleet's imports of one `kind`, so that each is validated against the last. */
 export const lockImports = (tx: Db, fleetId: string, kind: Importer['kind']) =>
-  tx.run(sql`select pg_advisory_xact_lock(hashtextextended(${`import ${kind} ${fleetId}`}, 0))`);
+  acquireLock(tx, 'import', kind, fleetId);
 
 /** Judges the entries against the data as it now stands, writes them and records the import. */
 export async function applyEntries(

@@ -1,4 +1,5 @@
 import {textField, type DriverMatch} from '@vanside/contract';
+import {groupBy, once} from 'es-toolkit';
 import {normalizePhone} from './cells';
 import type {Columns, FieldsOf, RowDriver} from './importer';
 import {clipped, quoted, wordsOf} from './text';
@@ -73,35 +74,31 @@ export function sharersIn(mention: Mention): Mention[] {
   }));
 }
 
-/** Finds drivers by a key, indexing them only when a row first needs it. */
-function lookup(drivers: KnownDriver[], keyOf: (driver: KnownDriver) => string | null) {
-  let index: Map<string | null, KnownDriver[]> | undefined;
-  return (key: string | undefined): KnownDriver[] => {
-    if (!key) return [];
-    if (!index) {
-      index = new Map();
-      for (const driver of drivers) {
-        const own = keyOf(driver);
-        if (!index.get(own)?.push(driver)) index.set(own, [driver]);
-      }
-    }
-    return index.get(key) ?? [];
-  };
+/** Returns a function that finds drivers by key. The index is built on its first use. */
+function createDriverLookup(
+  drivers: KnownDriver[],
+  getKey: (driver: KnownDriver) => string | null,
+) {
+  const getIndex = once(() => groupBy(drivers, driver => getKey(driver) ?? ''));
+  return (key: string | undefined): KnownDriver[] => (key ? (getIndex()[key] ?? []) : []);
 }
 
 const onlyOne = (drivers: KnownDriver[]) => (drivers.length === 1 ? drivers[0] : undefined);
 
 /** By outside id, then as staff matched it, then by phone, then by a unique name. Never a guess. */
 export function createMatcher(drivers: KnownDriver[], matches: DriverMatch[]) {
-  const withId = lookup(drivers, ({id}) => id);
-  const withExternalId = lookup(drivers, ({externalId}) => externalId && idKey(externalId));
-  const withPhone = lookup(drivers, ({phone}) => phone && phoneKey(phone));
-  const withName = lookup(drivers, ({name}) => buildNameKey(name));
+  const findById = createDriverLookup(drivers, ({id}) => id);
+  const findByExternalId = createDriverLookup(
+    drivers,
+    ({externalId}) => externalId && idKey(externalId),
+  );
+  const findByPhone = createDriverLookup(drivers, ({phone}) => phone && phoneKey(phone));
+  const findByName = createDriverLookup(drivers, ({name}) => buildNameKey(name));
   const matchedIds = new Map(matches.map(({key, driverId}) => [key, driverId]));
 
   return ({driverExternalId: id, driverPhone: phone, driverName: name}: Mention): Match => {
     const byId = id && idKey(id);
-    const holders = withExternalId(byId);
+    const holders = findByExternalId(byId);
     const holder = holders.find(({externalId}) => externalId === id) ?? onlyOne(holders);
     if (holder) return {driver: holder};
 
@@ -110,13 +107,13 @@ export function createMatcher(drivers: KnownDriver[], matches: DriverMatch[]) {
     // A name comes before a phone here, since work phones pass from driver to driver.
     const matchKey = clipped(byId || byName || byPhone || '', KEY_CHARS);
     if (!matchKey) return {problem: 'This row names no driver.'};
-    const [matched] = withId(matchedIds.get(matchKey));
+    const [matched] = findById(matchedIds.get(matchKey));
     if (matched) return {driver: matched, matchKey};
 
-    const [phoneOwner] = withPhone(byPhone);
+    const [phoneOwner] = findByPhone(byPhone);
     if (phoneOwner) return {driver: phoneOwner};
 
-    const namesakes = withName(byName);
+    const namesakes = findByName(byName);
     const namesake = onlyOne(namesakes);
     if (namesake && !(id && namesake.externalId)) return {driver: namesake};
 

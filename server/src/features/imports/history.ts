@@ -1,12 +1,10 @@
 import type {ImportKind, ImportProblem, ImportRecord, ImportRow} from '@vanside/contract';
-import {empty, selectPage, sql, type Db} from '../../platform/db';
+import {empty, selectPage, sql, type Db, type PageQuery} from '../../platform/db';
 import {announceChange, staffAnd} from '../../platform/live';
 import type {ImportContext} from './importer';
 import {countRows} from './judging';
 
 const PROBLEMS_KEPT = 100;
-
-type PageQuery = Parameters<typeof selectPage>[2];
 
 const selectRecords = (fleetId: string) => sql`
   select import.id, import.kind, import.file_name, import.applied_at, import.counts,

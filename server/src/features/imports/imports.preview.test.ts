@@ -4,7 +4,8 @@ import type {Client} from '../../../test/client';
 import {startTestServer} from '../../../test/harness';
 import {buildScoreFile, importFile, joinLines, previewFile} from '../../../test/imports';
 import {sql} from '../../platform/db';
-import {clearOldImports, forgetInImports} from './forgetting';
+import {deleteExpiredImportsJob} from './jobs';
+import {deleteImportedPersonData} from './person-data';
 
 const server = await startTestServer();
 afterEach(server.clock.reset);
@@ -136,7 +137,8 @@ describe('the next import reuses', () => {
 });
 
 describe('retention', () => {
-  const runCleanupJob = () => clearOldImports.run({}, server.services, {number: 1, isLast: false});
+  const runCleanupJob = () =>
+    deleteExpiredImportsJob.run({}, server.services, {number: 1, isLast: false});
   const getStoredData = (fleetId: string) =>
     server.db.one(sql`
       select (select count(*) from import_uploads where fleet_id = ${fleetId}) as upload_count,
@@ -183,7 +185,7 @@ describe('retention', () => {
     await applyPreview(dispatcher, preview);
     await previewScores(dispatcher, VALID_ROW);
 
-    await forgetInImports(server.db, driver.id);
+    await deleteImportedPersonData(server.db, driver.id);
     expect(await getStoredData(id)).toEqual({
       uploadCount: 0,
       matchCount: 0,

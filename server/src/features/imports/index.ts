@@ -1,12 +1,12 @@
 import type {Feature} from '../../platform/feature';
-import {clearOldImports} from './forgetting';
 import type {Importer} from './importer';
+import {deleteExpiredImportsJob} from './jobs';
 import {handlersFor} from './routes';
 
 export {applyBatch, lockImports} from './applying';
 export {cell, dateInName, weekInName} from './cells';
 export {defineDriverImporter, defineImporter} from './define';
-export {forgetInImports} from './forgetting';
+export {deleteImportedPersonData} from './person-data';
 export {listRecords} from './history';
 export type {Columns, DriverFieldsOf, FieldsOf, ImportContext, Verdict} from './importer';
 export {onceEach} from './pacing';
@@ -15,5 +15,5 @@ export {RowProblem, needed} from './problems';
 /** Each kind's columns and row rule live with its own feature, and are handed in. */
 export const importsOf = (importers: Importer[]): Feature => ({
   handlers: handlersFor(importers),
-  jobs: [clearOldImports],
+  jobs: [deleteExpiredImportsJob],
 });

@@ -1,23 +1,17 @@
 import {
   deskOf,
-  type Announcement,
   type AnnouncementAudience,
-  type AnnouncementRecipient,
   type Message,
   type NewAnnouncement,
-  type RouteQuery,
-  type routes,
 } from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {empty, selectPage, sql, type Database, type Db} from '../../platform/db';
-import {found, invalid} from '../../platform/errors';
+import {empty, sql, type Database, type Db} from '../../platform/db';
+import {invalid} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {announce} from '../../platform/live';
-import {readableBy, readersOf} from './access';
-import {notifyDrivers} from './notices';
+import {readersOf} from './access';
+import {notifyDrivers} from './notifications';
 import {oneMoreMessage} from './sides';
-
-type Paging = RouteQuery<typeof routes.listAnnouncements>;
 
 const driversWithRoutes = ({fleetId, timezone}: Caller, now: Date) => sql`
   people driver
@@ -80,42 +74,6 @@ export function sendAnnouncement(db: Database, caller: Caller, sent: NewAnnounce
     const {id} = await tx.one<{id: string}>(sql`
       select id from announcements where sender_id = ${caller.personId} and client_id = ${clientId}`);
     if (isNew) await deliverCopies(tx, caller, id, sent, now);
-    return {id, isRepeat: !isNew};
+    return {id, isReplay: !isNew};
   });
-}
-
-const selectAnnouncements = (caller: Caller) => sql`
-  select announcement.id, announcement.kind, sender_id, sender.name as sender_name, audience, wave,
-    body, sent_at, reach.*
-  from announcements announcement
-  join people sender on sender.id = sender_id
-  cross join lateral (
-    select count(*) as recipient_count,
-      count(*) filter (where seq <= (select driver_read_seq from threads where id = thread_id)) as read_count
-    from messages where announcement_id = announcement.id) reach
-  where ${readableBy(caller, 'announcement')}`;
-
-export const listAnnouncements = (db: Db, caller: Caller, paging: Paging) =>
-  selectPage<Announcement>(db, selectAnnouncements(caller), paging, {by: ['sentAt', 'id']});
-
-export async function getAnnouncement(db: Db, caller: Caller, id: string) {
-  const announcement = await db.first<Announcement>(sql`
-    ${selectAnnouncements(caller)} and announcement.id = ${id}`);
-  return found(announcement, 'announcement');
-}
-
-export async function listRecipients(db: Db, caller: Caller, id: string, paging: Paging) {
-  const recipients = sql`
-    select thread_id, driver_id, driver.name as driver_name, driver.phone as driver_phone,
-      seq <= driver_read_seq as has_read
-    from messages
-    join threads thread on thread.id = thread_id
-    join people driver on driver.id = driver_id
-    where announcement_id = ${id} and ${readableBy(caller)}`;
-  const page = await selectPage<AnnouncementRecipient>(db, recipients, paging, {
-    by: ['hasRead', 'driverName', 'driverId'],
-    direction: 'asc',
-  });
-  if (page.items.length === 0) await getAnnouncement(db, caller, id);
-  return page;
 }

@@ -153,3 +153,17 @@ test('the notification of an HR message carries neither its words nor a name', a
   expect(await noticesTo(driver)).toEqual([{title: 'Message from HR', body}]);
   expect(await noticesTo(dispatcher)).toEqual([]);
 });
+
+test('the unread count stays correct when a former driver replies in their thread as staff', async () => {
+  const {driver, hr} = await server.createFleet();
+  const {threadId, say} = await joinThread(driver, driver);
+  await say('Sent as a driver');
+  await hr.call(routes.updatePerson, {params: {id: driver.id}, body: {role: 'Dispatcher'}});
+  const dispatcher = await server.signIn(driver);
+  const chat = await joinThread(dispatcher, dispatcher);
+  await chat.say('Sent as staff');
+
+  await chat.readTo(2);
+
+  expect(await chat.thread()).toMatchObject({id: threadId, unreadCount: 0});
+});

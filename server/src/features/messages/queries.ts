@@ -8,7 +8,15 @@ import {
   type routes,
 } from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {containing, empty, selectPage, sql, type Db, type Sql} from '../../platform/db';
+import {
+  containing,
+  empty,
+  formatInstantColumn,
+  selectPage,
+  sql,
+  type Db,
+  type Sql,
+} from '../../platform/db';
 import {found} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {readableBy, type ThreadIdentity} from './access';
@@ -50,7 +58,7 @@ const selectThreads = (caller: Caller, now: Date, search?: string) => sql`
         'body', case when hit.start > 1 then '…' || substr(message.body, hit.start, 140)
           else left(message.body, 140) end,
         'hasPhoto', message.attachment_key is not null,
-        'sentAt', to_char(message.sent_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+        'sentAt', ${formatInstantColumn('message.sent_at')})
       from messages message join people sender on sender.id = message.sender_id
       where message.thread_id = thread.id
         and message.seq = coalesce(hit.seq, thread.last_seq)) as preview

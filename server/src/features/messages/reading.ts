@@ -15,13 +15,14 @@ const getSideAudience = ({role, personId, fleetId}: Caller): Audience =>
 function advanceReadSeq(db: Db, caller: Caller, threadId: string, seq: number) {
   const side = sideOf(caller.role);
   const {readSeq, unread, notifiedAt} = columns[side];
-  // A decrement, unlike a recount, stays correct when a send commits during the statement.
+  // A decrement, unlike a recount, stays correct when a send commits during the statement. It
+  // miscounts only what a former driver sent as staff, which `greatest` and the reset to 0 absorb.
   return db.first<{unreadCount: number}>(sql`
     update threads thread set ${readSeq} = target.seq, ${notifiedAt} = null,
-      ${unread} = ${unread} - (
+      ${unread} = case when target.seq = last_seq then 0 else greatest(0, ${unread} - (
         select count(*) from messages
         where thread_id = thread.id and seq > ${readSeq} and seq <= target.seq
-          and (sender_id = thread.driver_id) = ${side === 'staff'})
+          and (sender_id = thread.driver_id) = ${side === 'staff'})) end
     from (select least(last_seq, ${seq}) as seq from threads where id = ${threadId}) target
     where thread.id = ${threadId} and ${readSeq} < target.seq
     returning ${unread} as unread_count`);

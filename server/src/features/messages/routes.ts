@@ -1,12 +1,7 @@
 import {routes} from '@vanside/contract';
 import {handle} from '../../platform/http';
-import {
-  getAnnouncement,
-  listAnnouncements,
-  listAudiences,
-  listRecipients,
-  sendAnnouncement,
-} from './announcements';
+import {getAnnouncement, listAnnouncements, listRecipients} from './announcement-queries';
+import {listAudiences, sendAnnouncement} from './announcements';
 import {countInbox, getThread, listMessages, listThreads} from './queries';
 import {markThreadRead, waiveReply} from './reading';
 
@@ -34,8 +29,8 @@ export const handlers = [
   })),
 
   handle(routes.createAnnouncement, async ({caller, body, now, response}, {db}) => {
-    const {id, isRepeat} = await sendAnnouncement(db, caller, body, now);
-    if (isRepeat) response.status(200);
+    const {id, isReplay} = await sendAnnouncement(db, caller, body, now);
+    if (isReplay) response.status(200);
     return getAnnouncement(db, caller, id);
   }),
 

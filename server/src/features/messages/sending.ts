@@ -6,7 +6,7 @@ import {notSignedIn} from '../../platform/errors';
 import {announce} from '../../platform/live';
 import {attachMedia} from '../media';
 import {readableBy, readersOf, type ThreadIdentity} from './access';
-import {notifyDesk, notifyDrivers} from './notices';
+import {notifyDesk, notifyDrivers} from './notifications';
 import {identifyThread} from './queries';
 import {columns, oneMoreMessage} from './sides';
 

@@ -1,6 +1,6 @@
 import {ALERT_TTL_MS, type NotificationRecord, type PushMessage} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {empty, selectPage, sql, type Db} from '../../platform/db';
+import {empty, selectPage, sql, type Db, type PageQuery} from '../../platform/db';
 
 const MAX_CATCH_UP_COUNT = 20;
 
@@ -20,7 +20,7 @@ export const isDeliverable = sql`
 export function listNotifications(
   db: Db,
   {personId}: Caller,
-  query: {limit: number; cursor?: string; unreadOnly?: boolean},
+  query: PageQuery & {unreadOnly?: boolean},
 ) {
   const select = sql`
     select ${messageColumns}, read_at from notifications notification

@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit';
 import type {Db} from '../../platform/db';
 import {announceChange, staffAnd} from '../../platform/live';
 import {recordChanges, type Actor, type Change} from '../change-log';
@@ -49,18 +50,18 @@ export async function followUpSaves(tx: Db, actor: Actor, saves: PersonSave[], n
   announceChange(tx, staffAnd(actor.fleetId, idsOf(saves)), 'people');
 }
 
-/** Tells each former employer that a number has gone, and nothing of where it went. */
-export async function followUpReleases(
+/** Logs each release in its former fleet, without identifying the fleet that took the phone. */
+export async function recordPhoneReleases(
   tx: Db,
   released: {id: string; fleetId: string}[],
   now: Date,
 ) {
-  for (const fleetId of new Set(released.map(person => person.fleetId))) {
-    const theirs = released.filter(person => person.fleetId === fleetId);
+  const releasedByFleetId = groupBy(released, person => person.fleetId);
+  for (const [fleetId, people] of Object.entries(releasedByFleetId)) {
     await recordChanges(
       tx,
       {fleetId},
-      theirs.map(({id}) => ({action: 'person.released', personId: id})),
+      people.map(({id}) => ({action: 'person.released', personId: id})),
       now,
     );
     announceChange(tx, staffAnd(fleetId), 'people');

@@ -2,7 +2,7 @@ import {limits, type Person} from '@vanside/contract';
 import {parsePhoneNumberWithError} from 'libphonenumber-js';
 import {createBatchLookup} from '../../platform/batch-lookup';
 import {RowProblem, defineImporter, type FieldsOf, type Verdict} from '../imports';
-import {columns} from './columns';
+import {columns} from './import-columns';
 import type {PersonRow, PersonSave} from './plan';
 import {lockPeople, planPeople, writePersonSaves} from './save';
 

@@ -3,7 +3,7 @@ import {handlers} from './routes';
 
 export {rememberDeletedAccount} from './deleted-accounts';
 export {rosterImporter} from './importer';
-export {hrStandingOf, lockRoster, requirePerson} from './queries';
+export {lockRoster, requireDriver, requirePerson, selectHrStanding} from './queries';
 export {savePerson} from './save';
 
 export const people: Feature = {handlers};

@@ -6,6 +6,7 @@ import {seedPerson, unusedPhone} from '../../../test/people';
 import {insertFleet} from '../../fleet-command/fleets';
 import {sql} from '../../platform/db';
 import {notify} from '../notifications';
+import {savePerson} from './save';
 
 const server = await startTestServer();
 
@@ -96,6 +97,22 @@ describe('who may change whom', () => {
 
     const second = (await add(await server.signIn(first), {role: 'HR'})).body;
     expect((await change(dispatcher, second, {phone: unusedPhone()})).status).toBe(403);
+  });
+
+  test("an HR person's number stays locked after the only signed-in one deletes their account", async () => {
+    const {dispatcher, hr} = await server.createFleet();
+    const successor = (await add(hr, {role: 'HR'})).body;
+    await hr.call(routes.deleteMe, {body: {confirm: 'DELETE'}});
+    expect((await change(dispatcher, successor, {phone: unusedPhone()})).status).toBe(403);
+  });
+
+  test('a dispatcher cannot add HR after the operator demotes the only HR person', async () => {
+    const dispatcher = await dispatcherWithoutHR();
+    const {id, fleetId} = (await add(dispatcher, {role: 'HR'})).body;
+    await server.db.transaction(tx =>
+      savePerson(tx, {fleetId}, {id, role: 'Dispatcher'}, server.clock.now()),
+    );
+    expect((await add(dispatcher, {role: 'HR'})).status).toBe(403);
   });
 
   test('HR powers and the numbers of people who have signed in are kept from a dispatcher', async () => {

@@ -1,7 +1,7 @@
 import type {Person, RouteQuery, StaffEditor, routes} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {selectPage, sql, type Db, type Sql} from '../../platform/db';
-import {found} from '../../platform/errors';
+import {acquireLock, selectPage, sql, type Db, type Sql} from '../../platform/db';
+import {found, notFound} from '../../platform/errors';
 
 const personColumns = sql`
   id, fleet_id, auth_sub, name, phone, role, active, external_id, payroll_id,
@@ -22,25 +22,42 @@ export function listDriverNames(db: Db, {fleetId}: Caller) {
     order by not active, lower(unaccent(name)), id`);
 }
 
-export async function requirePerson(db: Db, {fleetId}: Caller, id: string) {
-  const person = await db.first<Person>(sql`
-    select ${personColumns} from people where id = ${id} and fleet_id = ${fleetId} and deleted_at is null`);
-  return found(person, 'person');
+function findPerson(db: Db, {fleetId}: Caller, id: string) {
+  return db.first<Person>(sql`
+    select ${personColumns} from people
+    where id = ${id} and fleet_id = ${fleetId} and deleted_at is null`);
 }
 
-/** Makes a fleet's changes to people and routes take turns, so that each is judged on the last. */
-export async function lockRoster(tx: Db, fleetId: string) {
-  await tx.run(sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${fleetId}))`);
+export async function requirePerson(db: Db, caller: Caller, id: string) {
+  return found(await findPerson(db, caller, id), 'person');
 }
 
-/** An `HRStanding`. Inactive and deleted people count, or removing HR would hand its powers over. */
-export const hrStandingOf = (fleetId: string) => sql`(
-  select case when count(auth_sub) > 0 then 'signed-in' when count(*) > 0 then 'added' else 'none' end
-  from people where fleet_id = ${fleetId} and role = 'HR')`;
+/** Unlike `requirePerson`, it treats a staff member as not found. */
+export async function requireDriver(db: Db, caller: Caller, id: string) {
+  const person = await findPerson(db, caller, id);
+  if (person?.role !== 'Driver') throw notFound('driver');
+  return person;
+}
+
+/** Serializes a fleet's changes to people and routes, so that each is validated against the last. */
+export const lockRoster = (tx: Db, fleetId: string) => acquireLock(tx, 'roster', fleetId);
+
+/**
+ * A subquery for the fleet's `HRStanding`. Everyone who was ever HR counts, or removing them would
+ * give dispatchers their authority. Deletion clears `auth_sub`, so it counts as having signed in.
+ */
+export const selectHrStanding = (fleetId: string) => sql`(
+  select case
+    when bool_or(auth_sub is not null or deleted_at is not null) then 'signed-in'
+    when count(*) > 0 then 'added'
+    else 'none' end
+  from people
+  where fleet_id = ${fleetId} and (role = 'HR'
+    or id in (select person_id from change_log where fleet_id = ${fleetId} and role = 'HR')))`;
 
 export function findStaffEditor(db: Db, fleetId: string, personId: string) {
   return db.first<StaffEditor>(sql`
-    select id, role, ${hrStandingOf(fleetId)} as hr_standing
+    select id, role, ${selectHrStanding(fleetId)} as hr_standing
     from people where id = ${personId} and active and role <> 'Driver'`);
 }
 
@@ -51,7 +68,7 @@ interface PersonKeys {
 }
 
 /** The fleet's people with these ids, and whoever holds these numbers in any fleet. */
-function namedBy(fleetId: string, rows: PersonKeys[]): Sql {
+function buildKeyMatchClauses(fleetId: string, rows: PersonKeys[]): Sql {
   const every = (key: keyof PersonKeys) => rows.flatMap(row => row[key] ?? []);
   return sql`
     from people where deleted_at is null and id in (
@@ -60,12 +77,12 @@ function namedBy(fleetId: string, rows: PersonKeys[]): Sql {
       union select id from people where phone in (select unnest(${every('phone')}::text[])))`;
 }
 
-export const findPeopleNamedBy = (db: Db, fleetId: string, rows: PersonKeys[]) =>
-  db.all<Person>(sql`select ${personColumns} ${namedBy(fleetId, rows)}`);
+export const findPeopleByKeys = (db: Db, fleetId: string, rows: PersonKeys[]) =>
+  db.all<Person>(sql`select ${personColumns} ${buildKeyMatchClauses(fleetId, rows)}`);
 
 /** Keeps a first sign-in or an account deletion from slipping between the check and the write. */
-export async function holdPeopleNamedBy(tx: Db, fleetId: string, rows: PersonKeys[]) {
-  await tx.run(sql`select ${namedBy(fleetId, rows)} order by id for no key update`);
+export async function lockPeopleByKeys(tx: Db, fleetId: string, rows: PersonKeys[]) {
+  await tx.run(sql`select ${buildKeyMatchClauses(fleetId, rows)} order by id for no key update`);
 }
 
 /** Takes these numbers from inactive people of other fleets, so that a driver can change employer. */

@@ -2,12 +2,12 @@ import {violates, type Db} from '../../platform/db';
 import {found, notSignedIn} from '../../platform/errors';
 import type {Actor} from '../change-log';
 import {loadDeletedAccounts} from './deleted-accounts';
-import {followUpReleases, followUpSaves} from './follow-up';
+import {recordPhoneReleases, followUpSaves} from './follow-up';
 import {planRows, type PersonRow, type PersonSave} from './plan';
 import {
-  findPeopleNamedBy,
+  findPeopleByKeys,
   findStaffEditor,
-  holdPeopleNamedBy,
+  lockPeopleByKeys,
   lockRoster,
   releasePhones,
   writePeople,
@@ -32,7 +32,7 @@ export async function planPeople(
 
   return planRows(rows, {
     fleetId,
-    known: await findPeopleNamedBy(db, fleetId, rows),
+    known: await findPeopleByKeys(db, fleetId, rows),
     isFeed: Boolean(feed),
     refusalOf: (before, after) =>
       (keyId ? linkKeyRefusal(before, after) : undefined) ??
@@ -44,7 +44,7 @@ export async function planPeople(
 /** Call it before `planPeople`, in a transaction that will write the plans. */
 export async function lockPeople(tx: Db, fleetId: string, rows: PersonRow[]) {
   await lockRoster(tx, fleetId);
-  await holdPeopleNamedBy(tx, fleetId, rows);
+  await lockPeopleByKeys(tx, fleetId, rows);
 }
 
 /** Writes the plans that change something, in a constant number of statements. */
@@ -59,7 +59,7 @@ export async function writePersonSaves(tx: Db, actor: Actor, plans: PersonSave[]
     // A concurrent transaction of another fleet inserted the same phone.
     throw violates(error, 'people_phone_key') ? phoneInUse() : error;
   });
-  await followUpReleases(tx, released, now);
+  await recordPhoneReleases(tx, released, now);
   await followUpSaves(tx, actor, saves, now);
 }
 

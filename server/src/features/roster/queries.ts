@@ -1,12 +1,12 @@
 import type {RosterEntry} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
+import {formatTimeColumn, sql, type Db} from '../../platform/db';
 
 export function readRoster(db: Db, {fleetId}: Caller, date: string) {
   return db.all<RosterEntry>(sql`
     select person.id, person.name, person.role, person.active,
       (select json_build_object(
-          'routeCode', route_code, 'station', station, 'shiftStart', to_char(shift_start, 'HH24:MI'),
+          'routeCode', route_code, 'station', station, 'shiftStart', ${formatTimeColumn('shift_start')},
           'wave', wave, 'vanId', van_id, 'staging', staging, 'isSeen', seen_at is not null)
         from assignments where driver_id = person.id and date = ${date}) as assignment,
       (select json_build_object('id', id, 'openDefects',

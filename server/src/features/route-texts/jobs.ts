@@ -2,7 +2,7 @@ import {dateInWords, type Assignment, type RouteDetails} from '@vanside/contract
 import {sql} from '../../platform/db';
 import {enqueue, type Job} from '../../platform/jobs';
 import type {Services} from '../../platform/services';
-import {routeInWords} from '../assignments';
+import {formatRouteDetails} from '../assignments';
 import {buildDueRouteClauses} from './due-routes';
 
 interface RouteVersion {
@@ -17,7 +17,7 @@ function formatRouteText(route: DueRoute): string {
   const day = dateInWords(route.date, 'ddd, MMM D');
   const verb = route.version > 1 ? 'is now' : 'is';
   const details = [
-    routeInWords(route),
+    formatRouteDetails(route),
     route.wave && `wave ${route.wave}`,
     route.staging && `staging ${route.staging}`,
   ].filter(Boolean);

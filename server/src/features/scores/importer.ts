@@ -17,11 +17,11 @@ import {
   type ImportContext,
   type Verdict,
 } from '../imports';
-import {columns} from './columns';
 import {changesAnything, changesMetrics, type Figures, type ScoreChange} from './figures';
+import {columns} from './import-columns';
 import {createWeekResolver} from './import-weeks';
-import {saveScores} from './publishing';
 import {confirmNoEvents} from './recount';
+import {saveScores} from './save';
 import {keyOf, loadWeeks} from './weeks';
 
 type Row = DriverFieldsOf<typeof columns>;

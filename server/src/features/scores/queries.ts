@@ -32,11 +32,6 @@ export const deleteEntry = (db: Db, caller: Caller, driverId: string, weekStart:
     delete from weekly_scores score
     where ${inScope(caller, 'score', driverId)} and week_start = ${weekStart}`);
 
-export const findDriver = (db: Db, {fleetId}: Caller, driverId: string) =>
-  db.first<{name: string}>(sql`
-    select name from people
-    where id = ${driverId} and fleet_id = ${fleetId} and role = 'Driver' and deleted_at is null`);
-
 export async function latestWeek(db: Db, {fleetId}: Caller) {
   const {weekStart} = await db.one<{weekStart: string | null}>(sql`
     select max(week_start) as week_start from weekly_scores where fleet_id = ${fleetId}`);

@@ -2,7 +2,7 @@ import {weekStartOf} from '@vanside/contract';
 import {sql, type Db} from '../../platform/db';
 import {lockImports} from '../imports';
 import {changesAnything} from './figures';
-import {saveScores, type ScoreWriteContext} from './publishing';
+import {saveScores, type ScoreWriteContext} from './save';
 import {loadWeeks} from './weeks';
 
 /** Whatever changes a fleet's scores waits its turn with the imports of scores. */

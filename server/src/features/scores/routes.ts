@@ -1,22 +1,22 @@
 import {addDays, routes, weekStartOf} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {found, invalid} from '../../platform/errors';
+import {invalid} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {handle} from '../../platform/http';
 import {announceChange, staffAnd} from '../../platform/live';
 import {applyBatch} from '../imports';
+import {requireDriver, requirePerson} from '../people';
 import {scoreImporter} from './importer';
+import {typeScore} from './manual-scores';
 import {
   deleteEntry,
   driversInWeek,
-  findDriver,
   getEntry,
   latestWeek,
   listEntries,
   listPublished,
 } from './queries';
-import {confirmNoEvents} from './recount';
-import {typeScore} from './typing';
+import {confirmNoEvents, lockScores} from './recount';
 
 function refuseFutureWeek(weekStart: string, {timezone}: Caller, now: Date) {
   if (weekStart > dateIn(timezone, now)) throw invalid("That week hasn't begun.", 'weekStart');
@@ -44,26 +44,30 @@ export const handlers = [
 
   handle(routes.listDriverScores, async ({caller, params, query}, {db}) => {
     const [driver, page] = await Promise.all([
-      findDriver(db, caller, params.id),
+      requirePerson(db, caller, params.id),
       listEntries(db, caller, {...query, driverId: params.id}),
     ]);
-    return {driverName: found(driver, 'driver').name, ...page};
+    return {driverName: driver.name, ...page};
   }),
 
   handle(routes.saveScore, ({caller, params: {id, weekStart}, body, now}, {db}) =>
     db.transaction(async tx => {
-      found(await findDriver(tx, caller, id), 'driver');
+      await requireDriver(tx, caller, id);
       refuseFutureWeek(weekStart, caller, now);
       await typeScore(tx, {...body, driverId: id, weekStart}, {fleetId: caller.fleetId, now});
       return getEntry(tx, caller, id, weekStart);
     }),
   ),
 
-  handle(routes.removeScore, async ({caller, params: {id, weekStart}}, {db}) => {
-    found(await findDriver(db, caller, id), 'driver');
-    await deleteEntry(db, caller, id, weekStart);
-    announceChange(db, staffAnd(caller.fleetId, [id]), 'scores');
-  }),
+  handle(routes.removeScore, ({caller, params: {id, weekStart}}, {db}) =>
+    db.transaction(async tx => {
+      await requirePerson(tx, caller, id);
+      // Otherwise a concurrent recount would insert the row again.
+      await lockScores(tx, caller.fleetId);
+      await deleteEntry(tx, caller, id, weekStart);
+      announceChange(tx, staffAnd(caller.fleetId, [id]), 'scores');
+    }),
+  ),
 
   handle(routes.linkScores, (call, services) => applyBatch(scoreImporter, call, services)),
 ];

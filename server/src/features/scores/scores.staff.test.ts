@@ -93,6 +93,13 @@ test("removeScore deletes the driver's week", async () => {
   expect((await driver.call(routes.listScores)).items).toEqual([]);
 });
 
+test('the history of a driver who became staff still opens', async () => {
+  const {hr, driver} = await createFleetWithScore();
+  const params = {id: driver.id};
+  await hr.call(routes.updatePerson, {params, body: {role: 'Dispatcher'}});
+  expect((await hr.call(routes.listDriverScores, {params})).items).toMatchObject([{weekStart}]);
+});
+
 describe('saveScore rejects', async () => {
   const {dispatcher, driver, hr} = await server.createFleet();
   const otherFleet = await server.createFleet();

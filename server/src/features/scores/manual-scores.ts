@@ -2,8 +2,8 @@ import type {SafetySource, TypedScore} from '@vanside/contract';
 import type {Db} from '../../platform/db';
 import {invalid} from '../../platform/errors';
 import {changesAnything, type Figures} from './figures';
-import {saveScores, type ScoreWriteContext} from './publishing';
 import {lockScores} from './recount';
+import {saveScores, type ScoreWriteContext} from './save';
 import {loadWeeks} from './weeks';
 
 function safetySourceOf({safetyEvents}: TypedScore, stored?: Figures): SafetySource {

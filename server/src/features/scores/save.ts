@@ -1,8 +1,7 @@
-import {dateInWords} from '@vanside/contract';
 import {sql, type Db} from '../../platform/db';
 import {announceChange, staffAnd} from '../../platform/live';
-import {notify} from '../notifications';
 import {changesMetrics, type ScoreChange} from './figures';
+import {notifyScoreChanges} from './notifications';
 
 export interface ScoreWriteContext {
   fleetId: string;
@@ -33,31 +32,6 @@ function upsertScores(tx: Db, changes: ScoreChange[], {fleetId, now}: ScoreWrite
       revised_at = coalesce(excluded.revised_at, stored.revised_at)`);
 }
 
-const hasNewOverall = ({before, after}: ScoreChange) =>
-  after.overall !== null && after.overall !== before?.overall;
-
-/** For each driver, the change of the latest week whose overall score is new or different. */
-function selectLatestChanges(changes: ScoreChange[]): ScoreChange[] {
-  const changeByDriverId = new Map<string, ScoreChange>();
-  for (const change of changes.filter(hasNewOverall)) {
-    const {driverId, weekStart} = change.after;
-    const latestWeek = changeByDriverId.get(driverId)?.after.weekStart ?? '';
-    if (weekStart > latestWeek) changeByDriverId.set(driverId, change);
-  }
-  return [...changeByDriverId.values()];
-}
-
-// The text omits the score because it is displayed on the lock screen.
-const buildNotification = ({before, after}: ScoreChange) =>
-  ({
-    personId: after.driverId,
-    kind: 'score',
-    title: before?.overall == null ? 'Your weekly score is in' : 'Your score was revised',
-    body: `See how the week of ${dateInWords(after.weekStart)} went.`,
-    subject: 'score',
-    subjectId: after.weekStart,
-  }) as const;
-
 /** Stores `changes` and notifies each active driver once. Returns the notified drivers' ids. */
 export async function saveScores(tx: Db, changes: ScoreChange[], context: ScoreWriteContext) {
   if (changes.length === 0) return [];
@@ -65,17 +39,9 @@ export async function saveScores(tx: Db, changes: ScoreChange[], context: ScoreW
   await upsertScores(tx, changes, context);
 
   const driverIds = [...new Set(changes.map(({after}) => after.driverId))];
-  const inactiveDrivers = await tx.all<{id: string}>(sql`
-    select id from people where fleet_id = ${fleetId} and not active`);
-  const skippedIds = new Set([
-    ...(context.alreadyTold ?? []),
-    ...inactiveDrivers.map(({id}) => id),
-  ]);
-  const notifications = selectLatestChanges(changes)
-    .filter(({after}) => !skippedIds.has(after.driverId))
-    .map(buildNotification);
-  await notify(tx, notifications, now);
-
   announceChange(tx, staffAnd(fleetId, driverIds), 'scores');
-  return notifications.map(({personId}) => personId);
+
+  const skippedIds = new Set(context.alreadyTold);
+  const unreportedChanges = changes.filter(({after}) => !skippedIds.has(after.driverId));
+  return notifyScoreChanges(tx, unreportedChanges, now);
 }

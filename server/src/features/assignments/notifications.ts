@@ -6,6 +6,7 @@ import {
   type Assignment,
   type RouteDetails,
 } from '@vanside/contract';
+import {groupBy} from 'es-toolkit';
 import {changedFields} from '../../platform/records';
 
 /** A route as it now stands, or as it stood when it was removed. */
@@ -15,7 +16,7 @@ export interface RouteChange {
   before?: Assignment;
 }
 
-const DAYS_DESCRIBED = 2;
+const MAX_DESCRIBED_DAYS = 2;
 
 export const DETAIL_NAMES: Record<keyof RouteDetails, string> = {
   routeCode: 'Route',
@@ -27,10 +28,10 @@ export const DETAIL_NAMES: Record<keyof RouteDetails, string> = {
 };
 
 /** "CX142 at 9:50 AM, DWA7 Kent, van V-218". */
-export const routeInWords = ({routeCode, shiftStart, station, vanId}: RouteDetails) =>
+export const formatRouteDetails = ({routeCode, shiftStart, station, vanId}: RouteDetails) =>
   `${routeCode} at ${timeInWords(shiftStart)}, ${station}${vanId ? `, van ${vanId}` : ''}`;
 
-const dayInWords = (date: string, today: string) =>
+const formatRelativeDate = (date: string, today: string) =>
   ['today', 'tomorrow'][daysBetween(today, date)] ?? dateInWords(date, 'ddd, MMM D');
 
 export const formatDetailValue = (route: RouteDetails, field: keyof RouteDetails) =>
@@ -41,11 +42,11 @@ function formatDetailChange(route: RouteDetails, field: keyof RouteDetails): str
   return `${DETAIL_NAMES[field]} ${value ? `is now ${value}` : 'was removed'}.`;
 }
 
-function describe({status, assignment, before}: RouteChange) {
+function describeChange({status, assignment, before}: RouteChange) {
   if (status === 'removed') {
     return {headline: 'Route removed', body: `You no longer have ${assignment.routeCode}.`};
   }
-  if (!before) return {headline: 'New route', body: `${routeInWords(assignment)}.`};
+  if (!before) return {headline: 'New route', body: `${formatRouteDetails(assignment)}.`};
   const changed = changedFields(before, assignment, ROUTE_DETAILS);
   return {
     headline: `Route ${before.routeCode} changed`,
@@ -53,17 +54,18 @@ function describe({status, assignment, before}: RouteChange) {
   };
 }
 
-function wordsFor(changes: [RouteChange, ...RouteChange[]], today: string) {
-  const dayOf = ({assignment}: RouteChange) => dayInWords(assignment.date, today);
-  const [first] = changes;
-  if (changes.length === 1) {
-    const {headline, body} = describe(first);
-    const subjectId = first.status === 'removed' ? null : first.assignment.id;
-    return {title: `${headline} for ${dayOf(first)}`, body, subjectId};
+/** `changes` are one driver's, in date order. */
+function buildNoticeText(changes: RouteChange[], today: string) {
+  const formatDay = ({assignment}: RouteChange) => formatRelativeDate(assignment.date, today);
+  const [firstChange] = changes;
+  if (firstChange && changes.length === 1) {
+    const {headline, body} = describeChange(firstChange);
+    const subjectId = firstChange.status === 'removed' ? null : firstChange.assignment.id;
+    return {title: `${headline} for ${formatDay(firstChange)}`, body, subjectId};
   }
   const lines = changes
-    .slice(0, DAYS_DESCRIBED)
-    .map(change => `For ${dayOf(change)}: ${describe(change).body}`);
+    .slice(0, MAX_DESCRIBED_DAYS)
+    .map(change => `For ${formatDay(change)}: ${describeChange(change).body}`);
   return {
     title: `Routes updated for ${changes.length} days`,
     body: lines.join('\n'),
@@ -71,22 +73,16 @@ function wordsFor(changes: [RouteChange, ...RouteChange[]], today: string) {
   };
 }
 
-/** One notice for each driver, however many of their days changed. A past day is only a record. */
-export function routeNotices(changes: RouteChange[], today: string) {
-  const soonestFirst = changes
+/** One notice per driver, for all of their `changes` that are dated `today` or later. */
+export function buildRouteNotices(changes: RouteChange[], today: string) {
+  const upcomingChanges = changes
     .filter(({assignment}) => assignment.date >= today)
     .sort((a, b) => a.assignment.date.localeCompare(b.assignment.date));
-
-  const byDriver = new Map<string, [RouteChange, ...RouteChange[]]>();
-  for (const change of soonestFirst) {
-    const theirs = byDriver.get(change.assignment.driverId);
-    if (theirs) theirs.push(change);
-    else byDriver.set(change.assignment.driverId, [change]);
-  }
-  return [...byDriver].map(([personId, theirs]) => ({
+  const changesByDriverId = groupBy(upcomingChanges, ({assignment}) => assignment.driverId);
+  return Object.entries(changesByDriverId).map(([personId, driverChanges]) => ({
     personId,
     kind: 'route' as const,
     subject: 'assignment' as const,
-    ...wordsFor(theirs, today),
+    ...buildNoticeText(driverChanges, today),
   }));
 }
