@@ -3,14 +3,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import {Icon} from '@/components/ui/icon';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
-import {useToast} from '@/components/ui/toast';
-import {useDevice} from '@/shared/device';
+import {useOpenLink} from '@/shared/lib';
 
 export function PayrollSiteRow({url}: {url: string}) {
-  const device = useDevice();
-  const toast = useToast();
-  const openSite = () =>
-    device.openLink(url).catch(() => toast("We couldn't open the payroll site.", {tone: 'danger'}));
+  const openLink = useOpenLink();
 
   return (
     <ListRow
@@ -19,7 +15,7 @@ export function PayrollSiteRow({url}: {url: string}) {
       title="Payroll site"
       subtitle="Opens in your browser"
       trailing={<Icon as={ExternalLink} size={20} tone="muted" />}
-      onPress={openSite}
+      onPress={() => openLink(url)}
     />
   );
 }

@@ -1,21 +1,14 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {linkKeyBody, routes, type CreatedLinkKey} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 
-export function useLinkKeyForm(onCreated: (linkKey: CreatedLinkKey) => void) {
+export function useLinkKeyForm(onCreated: (linkKey: CreatedLinkKey) => void, onClose: () => void) {
   const form = useForm({resolver: yupResolver(linkKeyBody), defaultValues: {name: '', scopes: []}});
-  const createMutation = useWrite(routes.createLinkKey, {
+  return useFormSubmit(form, {
     action: 'Creating a key',
+    sendValues: (api, body) => api.call(routes.createLinkKey, {body}),
     onSuccess: onCreated,
-    onError: error => showErrorOnForm(form, error),
+    onClose,
   });
-
-  return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    formError: form.formState.errors.root?.message,
-    isSaving: createMutation.isPending,
-    submitForm: form.handleSubmit(body => createMutation.mutate({body})),
-  };
 }

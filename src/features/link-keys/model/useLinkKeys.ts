@@ -2,21 +2,22 @@ import {routes, type CreatedLinkKey, type LinkKey} from '@vanside/contract';
 import {useState} from 'react';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
-import {messageOf, useRead, useWrite} from '@/shared/api';
+import {useRead, useWrite} from '@/shared/api';
 import {useDevice} from '@/shared/device';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 export function useLinkKeys() {
   const device = useDevice();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const query = useRead(routes.listLinkKeys);
   const [isFormOpen, setFormOpen] = useState(false);
   const [createdKey, setCreatedKey] = useState<CreatedLinkKey>();
 
   const revokeMutation = useWrite(routes.revokeLinkKey, {
     action: 'Revoking a key',
-    onSuccess: () => toast('Key revoked'),
-    onError: error => toast(messageOf(error), {tone: 'danger'}),
+    onSuccess: () => showToast('Key revoked'),
+    onError: useErrorToast(),
   });
 
   async function revokeKey({id, name}: LinkKey) {
@@ -29,14 +30,9 @@ export function useLinkKeys() {
     if (isConfirmed) revokeMutation.mutate({params: {id}});
   }
 
-  function showCreatedKey(linkKey: CreatedLinkKey) {
-    setFormOpen(false);
-    setCreatedKey(linkKey);
-  }
-
   function copyServerUrl() {
     device.copyText(device.serverUrl);
-    toast('Address copied');
+    showToast('Address copied');
   }
 
   return {
@@ -47,7 +43,7 @@ export function useLinkKeys() {
     isFormOpen,
     setFormOpen,
     createdKey,
-    showCreatedKey,
+    showCreatedKey: setCreatedKey,
     hideCreatedKey: () => setCreatedKey(undefined),
   };
 }

@@ -1,8 +1,6 @@
 import {LINK_SCOPES, type CreatedLinkKey} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {CheckboxGroupField, TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {SCOPE_LABELS} from '../model/scopeLabels';
 import {useLinkKeyForm} from '../model/useLinkKeyForm';
 
@@ -14,21 +12,14 @@ interface NewLinkKeySheetProps {
 }
 
 export function NewLinkKeySheet({onCreated, onClose}: NewLinkKeySheetProps) {
-  const {control, isDirty, formError, isSaving, submitForm} = useLinkKeyForm(onCreated);
+  const {control, ...form} = useLinkKeyForm(onCreated, onClose);
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title="New key"
       description="Give each system its own key, with only what it needs."
-      dirty={isDirty}
-      onClose={onClose}
-      footer={
-        <>
-          {!!formError && <Banner tone="danger" message={formError} />}
-          <Button label="Create key" busy={isSaving} onPress={submitForm} />
-        </>
-      }>
+      submitLabel="Create key">
       <TextField control={control} name="name" label="System name" />
       <CheckboxGroupField
         control={control}
@@ -36,6 +27,6 @@ export function NewLinkKeySheet({onCreated, onClose}: NewLinkKeySheetProps) {
         label="What it can do"
         options={SCOPE_OPTIONS}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

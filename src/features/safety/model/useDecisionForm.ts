@@ -2,30 +2,20 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {routes, safetyDecisionBody, type SafetyDecision} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 
 export type Outcome = SafetyDecision['outcome'];
 
-export function useDecisionForm(eventId: string, outcome: Outcome, onSaved: () => void) {
+export function useDecisionForm(eventId: string, outcome: Outcome, onClose: () => void) {
   const showToast = useToast();
   const form = useForm({
     resolver: yupResolver(safetyDecisionBody),
     defaultValues: {outcome, comment: ''},
   });
-  const mutation = useWrite(routes.decideSafetyEvent, {
+  return useFormSubmit(form, {
     action: 'A decision',
-    onError: error => showErrorOnForm(form, error),
-    onSuccess() {
-      showToast(`Event ${outcome.toLowerCase()}`);
-      onSaved();
-    },
+    sendValues: (api, body) => api.call(routes.decideSafetyEvent, {params: {id: eventId}, body}),
+    onSuccess: () => showToast(`Event ${outcome.toLowerCase()}`),
+    onClose,
   });
-
-  return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    errorMessage: form.formState.errors.root?.message,
-    isSaving: mutation.isPending,
-    submitForm: form.handleSubmit(body => mutation.mutate({params: {id: eventId}, body})),
-  };
 }

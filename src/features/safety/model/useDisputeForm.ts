@@ -2,18 +2,16 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {routes, safetyDisputeBody} from '@vanside/contract';
 import {useForm} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {showErrorOnForm, useWrite} from '@/shared/api';
+import {useFormSubmit} from '@/shared/api';
 
-export function useDisputeForm(eventId: string, onSaved: () => void) {
+export function useDisputeForm(eventId: string, onClose: () => void) {
   const showToast = useToast();
   const form = useForm({resolver: yupResolver(safetyDisputeBody), defaultValues: {reason: ''}});
-  const mutation = useWrite(routes.disputeSafetyEvent, {
+  const submission = useFormSubmit(form, {
     action: 'Sending a dispute',
-    onError: error => showErrorOnForm(form, error),
-    onSuccess() {
-      showToast('Dispute sent');
-      onSaved();
-    },
+    sendValues: (api, body) => api.call(routes.disputeSafetyEvent, {params: {id: eventId}, body}),
+    onSuccess: () => showToast('Dispute sent'),
+    onClose,
   });
 
   function appendReason(sentence: string) {
@@ -25,12 +23,5 @@ export function useDisputeForm(eventId: string, onSaved: () => void) {
     });
   }
 
-  return {
-    appendReason,
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    errorMessage: form.formState.errors.root?.message,
-    isSaving: mutation.isPending,
-    submitForm: form.handleSubmit(body => mutation.mutate({params: {id: eventId}, body})),
-  };
+  return {...submission, appendReason};
 }

@@ -3,7 +3,7 @@ import {dateField, newSafetyEventBody, routes, timeField} from '@vanside/contrac
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useToast} from '@/components/ui/toast';
-import {hasStatus, showErrorOnForm, useWrite} from '@/shared/api';
+import {hasStatus, showErrorOnForm, useFormSubmit} from '@/shared/api';
 import {newId, useFleetClock} from '@/shared/lib';
 
 const formSchema = newSafetyEventBody.omit(['clientId', 'occurredAt']).shape({
@@ -11,7 +11,7 @@ const formSchema = newSafetyEventBody.omit(['clientId', 'occurredAt']).shape({
   time: timeField('The time').required('Choose the time.'),
 });
 
-export function useNewEventForm(driverId: string | undefined, onSaved: () => void) {
+export function useNewEventForm(driverId: string | undefined, onClose: () => void) {
   const clock = useFleetClock();
   const showToast = useToast();
   // One id for every submit of this form, so that a retry after a lost response is idempotent.
@@ -27,28 +27,20 @@ export function useNewEventForm(driverId: string | undefined, onSaved: () => voi
       ...clock.wallTime(clock.now()),
     },
   });
-  const mutation = useWrite(routes.createSafetyEvent, {
+  const submission = useFormSubmit(form, {
     action: 'Logging an event',
+    sendValues(api, {date, time, ...fields}) {
+      const occurredAt = new Date(clock.instantOf({date, time})).toISOString();
+      return api.call(routes.createSafetyEvent, {body: {...fields, clientId, occurredAt}});
+    },
     onError(error) {
       const timeError = hasStatus(error, 400) && error.fields.occurredAt;
       if (timeError) form.setError('time', {message: timeError}, {shouldFocus: true});
       else showErrorOnForm(form, error);
     },
-    onSuccess({driverName}) {
-      showToast(`Event logged for ${driverName}`);
-      onSaved();
-    },
+    onSuccess: ({driverName}) => showToast(`Event logged for ${driverName}`),
+    onClose,
   });
 
-  return {
-    control: form.control,
-    today: clock.today,
-    isDirty: form.formState.isDirty,
-    errorMessage: form.formState.errors.root?.message,
-    isSaving: mutation.isPending,
-    submitForm: form.handleSubmit(({date, time, ...fields}) => {
-      const occurredAt = new Date(clock.instantOf({date, time})).toISOString();
-      mutation.mutate({body: {...fields, clientId, occurredAt}});
-    }),
-  };
+  return {...submission, today: clock.today};
 }

@@ -1,13 +1,14 @@
 import {routes} from '@vanside/contract';
 import {useToast} from '@/components/ui/toast';
-import {messageOf, useWrite} from '@/shared/api';
+import {useWrite} from '@/shared/api';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 export function useReviewEvent(eventId: string) {
   const showToast = useToast();
   const mutation = useWrite(routes.reviewSafetyEvent, {
     action: 'Marking it as reviewed',
     onSuccess: () => showToast('Marked as reviewed'),
-    onError: error => showToast(messageOf(error), {tone: 'danger'}),
+    onError: useErrorToast(),
   });
   return {
     isSaving: mutation.isPending,

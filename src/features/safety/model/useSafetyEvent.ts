@@ -1,5 +1,5 @@
 import {getSafetyEventType, isStaff, routes, type SafetyEvent} from '@vanside/contract';
-import {hasStatus, useRead} from '@/shared/api';
+import {useRead} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import {formatEventTime} from './formatting';
@@ -14,13 +14,12 @@ export function useSafetyEvent(id: string) {
   const {role, fleet} = useMe();
   const clock = useFleetClock();
   const query = useRead(routes.getSafetyEvent, {params: {id}});
-  // A 404 means that the event was reassigned or deleted, so the cached copy must not show.
-  const event = hasStatus(query.error, 404) ? undefined : query.data;
+  const event = query.data;
   const initialUrl = event && fleet.cameraIntegration ? getSignedUrl(event) : null;
   const driverPrefix = isStaff(role) ? `${event?.driverName} · ` : '';
 
   return {
-    query: {...query, data: event},
+    query,
     event,
     title: event ? getSafetyEventType(event.type).label : 'Safety event',
     subtitle: event && driverPrefix + formatEventTime(event, clock),

@@ -2,13 +2,14 @@ import {routes} from '@vanside/contract';
 import {useState} from 'react';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
-import {messageOf, usePages, useRead, useWrite} from '@/shared/api';
+import {usePages, useRead, useWrite} from '@/shared/api';
 import {useNavigate} from '@/shared/navigation';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 export function useWebhook(id: string) {
   const {back} = useNavigate();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const [isFormOpen, setFormOpen] = useState(false);
   const [selectedDeliveryId, selectDelivery] = useState<string>();
 
@@ -18,7 +19,7 @@ export function useWebhook(id: string) {
   });
   const deliveriesQuery = usePages(routes.listWebhookDeliveries, input);
 
-  const onError = (error: Error) => toast(messageOf(error), {tone: 'danger'});
+  const onError = useErrorToast();
   const testMutation = useWrite(routes.testWebhook, {action: 'A test', onError});
   const resendMutation = useWrite(routes.resendFailedWebhookDeliveries, {
     action: 'Resending',
@@ -27,10 +28,7 @@ export function useWebhook(id: string) {
   const deleteMutation = useWrite(routes.deleteWebhook, {
     action: 'Deleting',
     onError,
-    onSuccess() {
-      toast('Webhook deleted');
-      back();
-    },
+    onSuccess: () => showToast('Webhook deleted'),
   });
 
   async function deleteWebhook() {
@@ -40,7 +38,7 @@ export function useWebhook(id: string) {
       confirmLabel: 'Delete',
       danger: true,
     });
-    if (isConfirmed) deleteMutation.mutate(input);
+    if (isConfirmed) deleteMutation.mutate(input, {onSuccess: back});
   }
 
   return {

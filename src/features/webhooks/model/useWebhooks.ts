@@ -10,15 +10,17 @@ export function useWebhooks() {
   const [isFormOpen, setFormOpen] = useState(false);
   const [createdWebhook, setCreatedWebhook] = useState<SavedWebhook>();
 
-  function showSecret(webhook: SavedWebhook) {
-    setFormOpen(false);
-    setCreatedWebhook(webhook);
-  }
-
   function openWebhook(id: string) {
     setCreatedWebhook(undefined);
     open('Webhook', {id});
   }
 
-  return {query, isFormOpen, setFormOpen, createdWebhook, showSecret, openWebhook};
+  return {
+    query,
+    isFormOpen,
+    setFormOpen,
+    createdWebhook,
+    showSecret: setCreatedWebhook,
+    openWebhook,
+  };
 }

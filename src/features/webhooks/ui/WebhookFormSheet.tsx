@@ -1,8 +1,6 @@
 import {WEBHOOK_EVENT_TYPES, type Webhook} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {CheckboxGroupField, TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {EVENT_LABELS} from '../model/labels';
 import {useWebhookForm, type SavedWebhook} from '../model/useWebhookForm';
 
@@ -10,26 +8,19 @@ const EVENT_OPTIONS = WEBHOOK_EVENT_TYPES.map(type => ({value: type, label: EVEN
 
 interface WebhookFormSheetProps {
   webhook?: Webhook;
-  onSaved: (webhook: SavedWebhook) => void;
+  onSaved?: (webhook: SavedWebhook) => void;
   onClose: () => void;
 }
 
 export function WebhookFormSheet({webhook, onSaved, onClose}: WebhookFormSheetProps) {
-  const {control, isDirty, formError, isSaving, submitForm} = useWebhookForm(webhook, onSaved);
+  const {control, ...form} = useWebhookForm(webhook, onClose, onSaved);
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title={webhook ? 'Edit webhook' : 'New webhook'}
       description="Events carry IDs and dates, never names or reasons."
-      dirty={isDirty}
-      onClose={onClose}
-      footer={
-        <>
-          {!!formError && <Banner tone="danger" message={formError} />}
-          <Button label={webhook ? 'Save' : 'Add webhook'} busy={isSaving} onPress={submitForm} />
-        </>
-      }>
+      submitLabel={webhook ? 'Save' : 'Add webhook'}>
       <TextField
         control={control}
         name="url"
@@ -45,6 +36,6 @@ export function WebhookFormSheet({webhook, onSaved, onClose}: WebhookFormSheetPr
         label="Events to send"
         options={EVENT_OPTIONS}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import {Button} from '@/components/ui/button';
 import {IconButton} from '@/components/ui/icon-button';
 import {ListRow} from '@/components/ui/list-row';
 import {useFleetClock} from '@/shared/lib';
+import type {ScreenParams} from '@/shared/navigation';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {QueryView} from '@/shared/ui/QueryView';
@@ -17,7 +18,7 @@ import {DeliverySheet} from './DeliverySheet';
 import {WebhookFormSheet} from './WebhookFormSheet';
 import {WebhookSummary} from './WebhookSummary';
 
-export function WebhookScreen({id}: {id: string}) {
+export function WebhookScreen({id}: ScreenParams['Webhook']) {
   const clock = useFleetClock();
   const {webhookQuery, selectedDelivery, selectDelivery, setFormOpen, ...model} = useWebhook(id);
   const closeForm = () => setFormOpen(false);
@@ -85,7 +86,7 @@ export function WebhookScreen({id}: {id: string}) {
         }
       </QueryView>
       {model.isFormOpen && webhookQuery.data && (
-        <WebhookFormSheet webhook={webhookQuery.data} onSaved={closeForm} onClose={closeForm} />
+        <WebhookFormSheet webhook={webhookQuery.data} onClose={closeForm} />
       )}
       {selectedDelivery && (
         <DeliverySheet delivery={selectedDelivery} onClose={() => selectDelivery(undefined)} />

@@ -1,11 +1,10 @@
 import {canReviewSafetyEvent, type SafetyEventDetail} from '@vanside/contract';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {Chip, ChipRow} from '@/components/ui/chip';
-import {Sheet} from '@/components/ui/sheet';
 import {TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useDisputeForm} from '../../model/useDisputeForm';
 import {useReviewEvent} from '../../model/useReviewEvent';
 
@@ -17,26 +16,20 @@ const SUGGESTED_REASONS = [
 ];
 
 function DisputeSheet({eventId, onClose}: {eventId: string; onClose: () => void}) {
-  const {control, isDirty, errorMessage, isSaving, appendReason, submitForm} = useDisputeForm(
-    eventId,
-    onClose,
-  );
+  const {control, appendReason, ...form} = useDisputeForm(eventId, onClose);
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title="Dispute this event"
       description="Tell your side. Dispatch will take another look and answer you here."
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<Button label="Send dispute" busy={isSaving} onPress={submitForm} />}>
+      submitLabel="Send dispute">
       <TextField control={control} name="reason" label="What happened?" multiline lines={3} />
-      {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
       <ChipRow wrap>
         {SUGGESTED_REASONS.map(reason => (
           <Chip key={reason} label={reason} onPress={() => appendReason(reason)} />
         ))}
       </ChipRow>
-    </Sheet>
+    </FormSheet>
   );
 }
 

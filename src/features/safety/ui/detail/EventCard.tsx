@@ -1,22 +1,12 @@
 import {getSafetyEventType, type SafetyEventDetail} from '@vanside/contract';
-import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Card} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
-import {Text} from '@/components/ui/text';
+import {TextSection} from '@/shared/ui/TextSection';
 import {formatAssignment} from '../../model/formatting';
 import {SEVERITY_TONES, TYPE_ICONS} from '../appearance';
 import {StateLabel} from '../StateLabel';
-
-function Paragraph({heading, text}: {heading: string; text: string}) {
-  return (
-    <View className="gap-1">
-      <Text variant="overline">{heading}</Text>
-      <Text>{text}</Text>
-    </View>
-  );
-}
 
 export function EventCard({event, isStaff}: {event: SafetyEventDetail; isStaff: boolean}) {
   const {key, label, tip} = getSafetyEventType(event.type);
@@ -30,9 +20,9 @@ export function EventCard({event, isStaff}: {event: SafetyEventDetail; isStaff: 
         trailing={<Badge label={event.severity} tone={tone} />}>
         {event.state === 'Reviewed' && !isStaff && <StateLabel state={event.state} />}
       </ListRow>
-      {!!event.description && <Paragraph heading="What was recorded" text={event.description} />}
+      {!!event.description && <TextSection title="What was recorded" text={event.description} />}
       {!event.dismissedAt && (
-        <Paragraph heading={isStaff ? 'Tip shown to the driver' : 'Next time'} text={tip} />
+        <TextSection title={isStaff ? 'Tip shown to the driver' : 'Next time'} text={tip} />
       )}
     </Card>
   );

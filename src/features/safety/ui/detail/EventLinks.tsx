@@ -38,7 +38,12 @@ function LinkRow({icon, destination, ...text}: LinkRowProps) {
 
 const getThreadDestination = (event: SafetyEventDetail): Destination => [
   'Thread',
-  {driverId: event.driverId, kind: 'Dispatch', draft: buildMessageDraft(event)},
+  {
+    driverId: event.driverId,
+    driverName: event.driverName,
+    kind: 'Dispatch',
+    draft: buildMessageDraft(event),
+  },
 ];
 
 export function DriverLinks({event}: {event: SafetyEventDetail}) {

@@ -1,10 +1,9 @@
 import {describeDismissalEffect, type SafetyEventDetail} from '@vanside/contract';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
-import {Sheet} from '@/components/ui/sheet';
 import {TextField} from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useDecisionForm, type Outcome} from '../../model/useDecisionForm';
 
 interface DecisionSheetProps {
@@ -14,23 +13,17 @@ interface DecisionSheetProps {
 }
 
 function DecisionSheet({event, outcome, onClose}: DecisionSheetProps) {
-  const {control, isDirty, errorMessage, isSaving, submitForm} = useDecisionForm(
-    event.id,
-    outcome,
-    onClose,
-  );
+  const {control, ...form} = useDecisionForm(event.id, outcome, onClose);
   const isDismissal = outcome === 'Dismissed';
   const verb = isDismissal ? 'Dismiss' : 'Uphold';
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title={`${verb} this event`}
       description={
         isDismissal ? describeDismissalEffect(event) : 'The event stands as it was recorded.'
       }
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<Button label={`${verb} event`} busy={isSaving} onPress={submitForm} />}>
+      submitLabel={`${verb} event`}>
       <TextField
         control={control}
         name="comment"
@@ -40,8 +33,7 @@ function DecisionSheet({event, outcome, onClose}: DecisionSheetProps) {
         multiline
         lines={3}
       />
-      {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,8 +1,5 @@
 import {SAFETY_EVENT_LABELS, SEVERITIES, getSafetyEventType} from '@vanside/contract';
-import {Banner} from '@/components/ui/banner';
-import {Button} from '@/components/ui/button';
 import {IconTile} from '@/components/ui/icon-tile';
-import {Sheet} from '@/components/ui/sheet';
 import {DriverField} from '@/entities/person';
 import {
   ChoiceField,
@@ -12,6 +9,7 @@ import {
   TextField,
   TimeField,
 } from '@/shared/ui/fields';
+import {FormSheet} from '@/shared/ui/FormSheet';
 import {useNewEventForm} from '../../model/useNewEventForm';
 import {TYPE_ICONS} from '../appearance';
 
@@ -23,23 +21,13 @@ const TYPE_OPTIONS = SAFETY_EVENT_LABELS.map(label => ({
 }));
 
 export function NewEventSheet({driverId, onClose}: {driverId?: string; onClose: () => void}) {
-  const {control, today, isDirty, errorMessage, isSaving, submitForm} = useNewEventForm(
-    driverId,
-    onClose,
-  );
+  const {control, today, ...form} = useNewEventForm(driverId, onClose);
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title="Log an event"
       description="The driver is told, and can dispute it."
-      dirty={isDirty}
-      onClose={onClose}
-      footer={
-        <>
-          {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
-          <Button label="Log event" busy={isSaving} onPress={submitForm} />
-        </>
-      }>
+      submitLabel="Log event">
       <DriverField control={control} name="driverId" />
       <PickerField control={control} name="type" label="What happened" options={TYPE_OPTIONS} />
       <DateField control={control} name="date" label="Day" today={today} max={today} />
@@ -53,6 +41,6 @@ export function NewEventSheet({driverId, onClose}: {driverId?: string; onClose: 
         lines={2}
       />
       <SwitchField control={control} name="affectsScore" label="Counts toward the score" />
-    </Sheet>
+    </FormSheet>
   );
 }

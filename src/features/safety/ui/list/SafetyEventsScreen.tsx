@@ -1,5 +1,5 @@
-import {isStaff, routes, weekInWords} from '@vanside/contract';
-import {useRead} from '@/shared/api';
+import {isStaff, weekInWords} from '@vanside/contract';
+import {useDriverName} from '@/entities/person';
 import {useMe} from '@/shared/auth';
 import {useToday} from '@/shared/lib';
 import type {ScreenParams} from '@/shared/navigation';
@@ -10,8 +10,7 @@ import {StaffEventList} from './StaffEventList';
 export function SafetyEventsScreen({driverId, weekStart}: ScreenParams['SafetyEvents']) {
   const today = useToday();
   const isStaffView = isStaff(useMe().role);
-  const {data} = useRead(routes.listDriverNames, undefined, {enabled: isStaffView});
-  const driverName = data?.drivers.find(({id}) => id === driverId)?.name;
+  const driverName = useDriverName(driverId);
   const subtitle = [driverName, weekStart && weekInWords(weekStart, today)]
     .filter(Boolean)
     .join(' · ');

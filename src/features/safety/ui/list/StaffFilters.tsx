@@ -1,13 +1,12 @@
 import {SAFETY_EVENT_STATES, SEVERITIES} from '@vanside/contract';
-import type {LucideIcon} from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {Chip, ChipGroup, ChipRow} from '@/components/ui/chip';
+import {ChipGroup, ChipRow} from '@/components/ui/chip';
 import {Sheet} from '@/components/ui/sheet';
 import {DriverSheet} from '@/entities/person';
+import {FilterChip} from '@/shared/ui/FilterChip';
 import type {EventFilters} from '../../model/useEventList';
 
 const buildOptions = <Value extends string>(values: readonly Value[]) =>
@@ -19,7 +18,6 @@ interface StaffFiltersProps {
   onChange: (change: EventFilters) => void;
 }
 
-/** An unset chip opens its picker; a set chip clears its filter. */
 export function StaffFilters({filters, showDriver, onChange}: StaffFiltersProps) {
   const [openPicker, setOpenPicker] = useState<keyof EventFilters>();
   const closePicker = () => setOpenPicker(undefined);
@@ -29,26 +27,34 @@ export function StaffFilters({filters, showDriver, onChange}: StaffFiltersProps)
     closePicker();
   }
 
-  function renderChip(name: keyof EventFilters, label: string, icon: LucideIcon, value?: string) {
-    return value ? (
-      <Chip
-        selected
-        icon={X}
-        label={value}
-        aria-label={`Clear ${value}`}
-        onPress={() => onChange({[name]: undefined})}
-      />
-    ) : (
-      <Chip icon={icon} label={label} onPress={() => setOpenPicker(name)} />
-    );
-  }
+  const getChipHandlers = (name: keyof EventFilters) => ({
+    onOpen: () => setOpenPicker(name),
+    onClear: () => onChange({[name]: undefined}),
+  });
 
   return (
     <>
       <ChipRow>
-        {showDriver && renderChip('driver', 'Driver', User, filters.driver?.name)}
-        {renderChip('severity', 'Severity', TriangleAlert, filters.severity)}
-        {renderChip('state', 'Status', Flag, filters.state)}
+        {showDriver && (
+          <FilterChip
+            label="Driver"
+            icon={User}
+            valueLabel={filters.driver?.name}
+            {...getChipHandlers('driver')}
+          />
+        )}
+        <FilterChip
+          label="Severity"
+          icon={TriangleAlert}
+          valueLabel={filters.severity}
+          {...getChipHandlers('severity')}
+        />
+        <FilterChip
+          label="Status"
+          icon={Flag}
+          valueLabel={filters.state}
+          {...getChipHandlers('state')}
+        />
       </ChipRow>
       <DriverSheet
         includeInactive
