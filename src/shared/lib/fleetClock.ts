@@ -11,7 +11,11 @@ import {
 /** ISO 8601, or milliseconds since 1970. */
 type Instant = string | number;
 
-const NEAR_DAYS: Record<number, string> = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
+export const DAY_LABELS_BY_OFFSET: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
 const HALF_YEAR_DAYS = 182;
 
 export type FleetClock = ReturnType<typeof fleetClock>;
@@ -25,7 +29,9 @@ export function fleetClock(offsets: readonly ZoneOffset[], skewMs: number) {
   function day(date: string, pattern = 'MMM D'): string {
     const daysAway = daysBetween(today, date);
     const needsYear = Math.abs(daysAway) > HALF_YEAR_DAYS;
-    return NEAR_DAYS[daysAway] ?? dateInWords(date, needsYear ? `${pattern}, YYYY` : pattern);
+    return (
+      DAY_LABELS_BY_OFFSET[daysAway] ?? dateInWords(date, needsYear ? `${pattern}, YYYY` : pattern)
+    );
   }
   const dayOf = (instant: Instant, pattern?: string) => day(wallTime(instant).date, pattern);
   const timeOf = (instant: Instant) => timeInWords(wallTime(instant).time);

@@ -4,7 +4,7 @@ import {EmptyState} from './EmptyState';
 interface ErrorStateProps {
   title?: string;
   message: string;
-  onRetry?: () => unknown;
+  onRetry: () => unknown;
 }
 
 export function ErrorState({title = "We couldn't load this", message, onRetry}: ErrorStateProps) {
@@ -14,7 +14,7 @@ export function ErrorState({title = "We couldn't load this", message, onRetry}: 
       tone="danger"
       title={title}
       message={message}
-      action={onRetry && {label: 'Try again', onPress: onRetry}}
+      action={{label: 'Try again', onPress: onRetry}}
     />
   );
 }

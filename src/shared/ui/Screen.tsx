@@ -8,7 +8,7 @@ import {OfflineStrip} from './OfflineStrip';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {usePullToRefresh} from './usePullToRefresh';
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
   /** False hands the whole body, with no margins, to a child that scrolls itself. */
   scroll?: boolean;
   onRefresh?: () => unknown;
@@ -20,7 +20,7 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-function usePlaceInNavigator() {
+function useNavigatorPosition() {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const state = navigation?.getState();
@@ -34,11 +34,10 @@ export function Screen({
   top,
   footer,
   fab,
-  onBack,
   children,
   ...header
 }: ScreenProps) {
-  const {isTab, goBack} = usePlaceInNavigator();
+  const {isTab, goBack} = useNavigatorPosition();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const scroller = useRef<ScrollView>(null);
@@ -47,7 +46,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-page">
       <KeyboardSafeView bottomInset={bottomInset}>
-        <ScreenHeader {...header} onBack={onBack ?? goBack} />
+        <ScreenHeader {...header} onBack={goBack} />
         <OfflineStrip />
         {top}
         <View className="flex-1">

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {paint} from '@/components/ui/theme';
 
-export const VAN_VIEW_BOX = {width: 248, height: 124};
+const VAN_VIEW_BOX = {width: 248, height: 124};
 
 const BODY = 'M16 4h147q10 0 15 8l24 41 23 8q9 3 9 13v20q0 8-8 8H12q-8 0-8-8V16Q4 4 16 4z';
 const WHEEL_CENTRES = [50, 186];
@@ -38,10 +38,9 @@ export function VanShape() {
 }
 
 interface VanArtProps {
-  /** What the picture tells. Without it, screen readers skip the picture. */
-  label?: string;
+  label: string;
   /** SVG marks drawn over the van, in the units of `VAN_VIEW_BOX`. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function VanArt({label, children}: VanArtProps) {
@@ -51,7 +50,7 @@ export function VanArt({label, children}: VanArtProps) {
       accessible
       role="img"
       aria-label={label}
-      aria-hidden={!label}
+
       style={{width: '100%', aspectRatio: width / height}}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <VanShape />

@@ -20,13 +20,7 @@ interface CardProps {
 
 export function Card({children, divided, onPress, className, ...props}: CardProps) {
   const surface = {className: cardStyle({divided, class: className}), style: shadows.card};
-  const content = divided
-    ? Children.toArray(children).map((row, index) => (
-        <CardRow key={isValidElement(row) ? row.key : index} first={index === 0}>
-          {row}
-        </CardRow>
-      ))
-    : children;
+  const content = divided ? <DividedRows>{children}</DividedRows> : children;
 
   return onPress ? (
     <Pressable onPress={onPress} {...surface} {...props}>
@@ -41,6 +35,19 @@ export function Card({children, divided, onPress, className, ...props}: CardProp
 
 export function CardRow({first, children}: {first: boolean; children: ReactNode}) {
   return <View className={`border-line py-[11px] ${first ? '' : 'border-t'}`}>{children}</View>;
+}
+
+/** Renders each child as a row, with a line between rows. */
+export function DividedRows({children}: {children: ReactNode}) {
+  return (
+    <View>
+      {Children.toArray(children).map((row, index) => (
+        <CardRow key={isValidElement(row) ? row.key : index} first={index === 0}>
+          {row}
+        </CardRow>
+      ))}
+    </View>
+  );
 }
 
 export function Divider() {

@@ -14,7 +14,7 @@ interface ChipProps {
   outlined?: boolean;
   icon?: LucideIcon;
   count?: number;
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio';
   'aria-label'?: string;
 }
 

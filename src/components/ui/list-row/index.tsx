@@ -9,10 +9,7 @@ import {useTheme, type Color} from '../theme';
 // With less room than this for the words, `trailing` drops below them.
 const MIN_WORDS_WIDTH = 96;
 
-interface ListRowProps extends Pick<
-  PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'disabled'
-> {
+interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
   titleTone?: Color;
   subtitle?: string | null;

@@ -6,19 +6,14 @@ import {Input} from '../input';
 interface SearchInputProps {
   value: string;
   onChangeText: (text: string) => void;
-  label?: string;
   placeholder?: string;
 }
 
-export function SearchInput({
-  value,
-  onChangeText,
-  label = 'Search',
-  placeholder = label,
-}: SearchInputProps) {
+export function SearchInput({value, onChangeText, placeholder = 'Search'}: SearchInputProps) {
   return (
     <Input
-      {...{label, placeholder, value, onChangeText}}
+      {...{placeholder, value, onChangeText}}
+      label="Search"
       hideLabel
       role="searchbox"
       icon={Search}

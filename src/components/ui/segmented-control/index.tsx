@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import type {ChoiceProps} from '../chip';
-import {CountBubble} from '../count-bubble';
 import {Pressable} from '../pressable';
 import {Text} from '../text';
 
@@ -22,7 +21,6 @@ export function SegmentedControl<Value>({label, options, value, onChange}: Choic
               className="shrink text-center">
               {option.label}
             </Text>
-            <CountBubble count={option.count ?? 0} />
           </Pressable>
         );
       })}

@@ -11,11 +11,10 @@ interface SwitchRowProps {
   leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, since the platform's own is too small for a gloved thumb. */
-export function SwitchRow({label, hint, leading, value, onChange, disabled}: SwitchRowProps) {
+export function SwitchRow({label, hint, leading, value, onChange}: SwitchRowProps) {
   const slide = useAnimatedStyle(
     () => ({transform: [{translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 140})}]}),
     [value],
@@ -25,14 +24,14 @@ export function SwitchRow({label, hint, leading, value, onChange, disabled}: Swi
     <ListRow
       role="switch"
       aria-checked={value}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       leading={leading}
       title={label}
       subtitle={hint}
       trailing={
         <View
-          className={`w-[52px] items-start rounded-full p-1 ${value ? 'bg-action' : 'bg-muted/70'} ${disabled ? 'opacity-40' : ''}`}>
+          className={`w-[52px] items-start rounded-full p-1 ${value ? 'bg-action' : 'bg-muted/70'}`}>
           <Animated.View style={slide}>
             <View className="h-6 w-6 rounded-full bg-card" />
           </Animated.View>

@@ -1,19 +1,21 @@
 import {countOf} from '@vanside/contract';
 import {useConfirm} from '@/components/ui/confirm';
 import {useAuth, useSession} from '@/shared/auth';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 /** Asks first, and warns when work has not been sent. */
 export function useSignOut() {
   const auth = useAuth();
   const {outbox} = useSession();
   const confirm = useConfirm();
+  const showError = useErrorToast();
 
   return async () => {
-    const unsent = outbox.view.getState().items.length;
-    const isSure = await confirm(
-      unsent > 0
+    const unsentCount = outbox.view.getState().items.length;
+    const isConfirmed = await confirm(
+      unsentCount > 0
         ? {
-            title: `${countOf(unsent, "item hasn't", "items haven't")} been sent`,
+            title: `${countOf(unsentCount, "item hasn't", "items haven't")} been sent`,
             message:
               'Unsent work stays on this phone, and goes only when you sign in here again. Nobody else can see or send it.',
             confirmLabel: 'Sign out anyway',
@@ -26,6 +28,6 @@ export function useSignOut() {
             confirmLabel: 'Sign out',
           },
     );
-    if (isSure) await auth.signOut();
+    if (isConfirmed) await auth.signOut().catch(showError);
   };
 }

@@ -1,24 +1,23 @@
 import {TOGGLE_FIELDS, routes, type ToggledKind} from '@vanside/contract';
-import {useToast} from '@/components/ui/toast';
 import {useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 
 /** One notification switch. `value` updates optimistically, and reverts if the save fails. */
 export function useToggle(kind: ToggledKind) {
   const field = TOGGLE_FIELDS[kind];
   const me = useMe();
   const {profile} = useSession();
-  const toast = useToast();
-  const save = useWrite(routes.updateMe, {
+  const mutation = useWrite(routes.updateMe, {
     action: 'Changing notifications',
     onSuccess: saved => profile.setMe(saved),
-    onError: error => toast(error.message, {tone: 'danger'}),
+    onError: useErrorToast(),
   });
 
   return {
-    value: (save.isPending ? save.variables.body[field] : undefined) ?? me[field],
+    value: (mutation.isPending ? mutation.variables.body[field] : undefined) ?? me[field],
     onChange(enabled: boolean) {
-      if (!save.isPending) save.mutate({body: {[field]: enabled}});
+      if (!mutation.isPending) mutation.mutate({body: {[field]: enabled}});
     },
   };
 }

@@ -1,7 +1,6 @@
 import type {ColumnChoice, ImportPreview} from '@vanside/contract';
 import {useState} from 'react';
-import {View} from 'react-native';
-import {CardRow} from '@/components/ui/card';
+import {DividedRows} from '@/components/ui/card';
 import {ListRow} from '@/components/ui/list-row';
 import {Sheet} from '@/components/ui/sheet';
 import {PickerSheet} from '@/shared/ui/PickerSheet';
@@ -30,19 +29,18 @@ export function ColumnsSheet({preview: {columns, headers}, onChange, onClose}: C
       onClose={onClose}
       title="Columns"
       description="Where each thing is read from. What you change is remembered for the next file.">
-      <View>
-        {columns.map((column, index) => (
-          <CardRow key={column.field} first={index === 0}>
-            <ListRow
-              chevron
-              title={column.label}
-              titleTone={column.header ? 'ink' : 'muted'}
-              subtitle={column.header ? `From “${column.header}”` : UNMAPPED_OPTION.label}
-              onPress={() => setSelectedColumn(column)}
-            />
-          </CardRow>
+      <DividedRows>
+        {columns.map(column => (
+          <ListRow
+            key={column.field}
+            chevron
+            title={column.label}
+            titleTone={column.header ? 'ink' : 'muted'}
+            subtitle={column.header ? `From “${column.header}”` : UNMAPPED_OPTION.label}
+            onPress={() => setSelectedColumn(column)}
+          />
         ))}
-      </View>
+      </DividedRows>
       {selectedColumn && (
         <PickerSheet
           open

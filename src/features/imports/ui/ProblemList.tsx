@@ -1,6 +1,5 @@
 import {countOf, limits, routes, type ImportRecord} from '@vanside/contract';
-import {View} from 'react-native';
-import {CardRow} from '@/components/ui/card';
+import {DividedRows} from '@/components/ui/card';
 import {Skeleton} from '@/components/ui/skeleton';
 import {Text} from '@/components/ui/text';
 import {useRead} from '@/shared/api';
@@ -17,20 +16,16 @@ export function ProblemList({record: {id, counts}}: {record: ImportRecord}) {
   return (
     <QueryView query={query} skeleton={<Skeleton className="my-3 h-12" />}>
       {({items}) => (
-        <View>
-          {items.map((row, index) => (
-            <CardRow key={row.position} first={index === 0}>
-              <ProblemRow row={row} />
-            </CardRow>
+        <DividedRows>
+          {items.map(row => (
+            <ProblemRow key={row.position} row={row} />
           ))}
           {items.length < counts.problem && (
-            <CardRow first={items.length === 0}>
-              <Text variant="small">
-                {`The details of ${countOf(counts.problem - items.length, 'row')} aren't kept.`}
-              </Text>
-            </CardRow>
+            <Text variant="small">
+              {`The details of ${countOf(counts.problem - items.length, 'row')} aren't kept.`}
+            </Text>
           )}
-        </View>
+        </DividedRows>
       )}
     </QueryView>
   );

@@ -3,16 +3,15 @@ import {View} from 'react-native';
 import {Button} from '@/components/ui/button';
 import {Icon} from '@/components/ui/icon';
 import {Text} from '@/components/ui/text';
-import {useMe, useSession} from '@/shared/auth';
+import {useMe} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import type {OutboxItem} from '@/shared/outbox';
-import {useDiscardOutboxItem} from '@/shared/ui/useDiscardOutboxItem';
+import {useOutboxItemActions} from '@/shared/ui/useOutboxItemActions';
 import {formatSenderName} from '../model/format';
 import type {Bubble} from '../model/timeline';
 
 function SendError({outboxItem: {clientId, parkedReason}}: {outboxItem: OutboxItem}) {
-  const {outbox} = useSession();
-  const discardItem = useDiscardOutboxItem(clientId);
+  const {retryItem, discardItem} = useOutboxItemActions(clientId);
 
   return (
     <View className="max-w-full items-end pt-1">
@@ -20,19 +19,8 @@ function SendError({outboxItem: {clientId, parkedReason}}: {outboxItem: OutboxIt
         Not sent. {parkedReason}
       </Text>
       <View className="-mr-3 flex-row">
-        <Button
-          variant="ghost"
-          size="medium"
-          tone="danger"
-          label="Discard"
-          onPress={() => void discardItem()}
-        />
-        <Button
-          variant="ghost"
-          size="medium"
-          label="Retry"
-          onPress={() => outbox.retry(clientId)}
-        />
+        <Button variant="ghost" size="medium" tone="danger" label="Discard" onPress={discardItem} />
+        <Button variant="ghost" size="medium" label="Retry" onPress={retryItem} />
       </View>
     </View>
   );

@@ -8,12 +8,15 @@ import {useLiveFrame} from '@/shared/live';
 import {CHANNEL_NAMES} from './channelNames';
 import {displayAlerts} from './displayAlerts';
 
+// The Notifications screen lists every message, so a failure of the system tray loses nothing.
+const ignoreTrayError = () => {};
+
 /** Feeds the PushChannel, the socket and the catch-up query into `displayAlerts`. */
 export function useAlertDelivery() {
   const session = useSession();
   const device = useDevice();
 
-  useEffect(() => void device.notifier.prepare(CHANNEL_NAMES), [device]);
+  useEffect(() => void device.notifier.prepare(CHANNEL_NAMES).catch(ignoreTrayError), [device]);
 
   useEffect(
     () => device.push?.onMessage(message => displayAlerts(session, device, [message])),
@@ -27,7 +30,7 @@ export function useAlertDelivery() {
 
   useLiveFrame('notification.read', ({ids}) => {
     session.refresh(['notifications']);
-    void device.notifier.clearByIds(ids);
+    device.notifier.clearByIds(ids).catch(ignoreTrayError);
   });
 
   // The session also refetches this query on each reconnection.

@@ -1,9 +1,9 @@
 import {routes, type NotificationRecord} from '@vanside/contract';
 import {useCallback, useState} from 'react';
-import {useToast} from '@/components/ui/toast';
 import {useUnreadNotificationCount} from '@/entities/notification';
 import {usePages, useWrite} from '@/shared/api';
 import {useFleetClock} from '@/shared/lib';
+import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {useOpenNotification} from './useOpenNotification';
 
 export function useNotificationList() {
@@ -12,10 +12,9 @@ export function useNotificationList() {
   const unreadCount = useUnreadNotificationCount() ?? 0;
   const openNotification = useOpenNotification();
   const clock = useFleetClock();
-  const toast = useToast();
   const markAll = useWrite(routes.markAllNotificationsRead, {
     action: 'Marking as read',
-    onError: error => toast(error.message, {tone: 'danger'}),
+    onError: useErrorToast(),
   });
   const getSectionTitle = useCallback(
     ({createdAt}: NotificationRecord) => clock.dayOf(createdAt, 'dddd, MMM D'),

@@ -2,7 +2,7 @@ import {countOf} from '@vanside/contract';
 import {useIsOnline, useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import type {OutboxItem} from '@/shared/outbox';
-import {useDiscardOutboxItem} from '@/shared/ui/useDiscardOutboxItem';
+import {useOutboxItemActions} from '@/shared/ui/useOutboxItemActions';
 
 function getStatus({parkedReason}: OutboxItem, isOnline: boolean) {
   if (parkedReason) return {label: 'Not sent', tone: 'danger'} as const;
@@ -13,14 +13,12 @@ function getStatus({parkedReason}: OutboxItem, isOnline: boolean) {
 export function useUnsentItem(item: OutboxItem) {
   const {clientId, queuedAt, photos} = item;
   const {outbox} = useSession();
-  const discard = useDiscardOutboxItem(clientId);
   const queuedTime = useFleetClock().dayAndTimeOf(queuedAt);
 
   return {
     ...outbox.describe(item),
     details: photos.length > 0 ? `${queuedTime} · ${countOf(photos.length, 'photo')}` : queuedTime,
     status: getStatus(item, useIsOnline()),
-    retry: () => outbox.retry(clientId),
-    discard,
+    ...useOutboxItemActions(clientId),
   };
 }

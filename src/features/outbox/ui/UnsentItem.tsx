@@ -9,7 +9,7 @@ import type {OutboxItem} from '@/shared/outbox';
 import {useUnsentItem} from '../model/useUnsentItem';
 
 export function UnsentItem({item}: {item: OutboxItem}) {
-  const {title, summary, details, status, retry, discard} = useUnsentItem(item);
+  const {title, summary, details, status, retryItem, discardItem} = useUnsentItem(item);
   return (
     <>
       <ListRow title={title} subtitle={details} trailing={<Badge {...status} />} />
@@ -24,10 +24,10 @@ export function UnsentItem({item}: {item: OutboxItem}) {
               tone="danger"
               size="medium"
               label="Discard"
-              onPress={() => void discard()}
+              onPress={discardItem}
               className="flex-1"
             />
-            <Button size="medium" label="Retry" onPress={retry} className="flex-1" />
+            <Button size="medium" label="Retry" onPress={retryItem} className="flex-1" />
           </View>
         </>
       )}

@@ -1,16 +1,16 @@
 import {addDays, weekStartOf, type PayPeriod} from '@vanside/contract';
+import dayjs from 'dayjs';
 
 const DAYS_PER_WEEK = 7;
-const MAX_DAYS_PER_MONTH = 31;
+const DATE_FORMAT = 'YYYY-MM-DD';
 
-const getMonthStart = (date: string) => `${date.slice(0, 'YYYY-MM'.length)}-01`;
-const getNextMonthStart = (date: string) =>
-  getMonthStart(addDays(getMonthStart(date), MAX_DAYS_PER_MONTH));
-
-const getMonthPeriod = (date: string): PayPeriod => ({
-  from: getMonthStart(date),
-  to: addDays(getNextMonthStart(date), -1),
-});
+function getMonthPeriod(date: string, monthOffset = 0): PayPeriod {
+  const month = dayjs(date).add(monthOffset, 'month');
+  return {
+    from: month.startOf('month').format(DATE_FORMAT),
+    to: month.endOf('month').format(DATE_FORMAT),
+  };
+}
 
 /** The preset periods relative to `today`, keyed by their labels. */
 export function getPresetPeriods(today: string) {
@@ -20,7 +20,7 @@ export function getPresetPeriods(today: string) {
     'Last week': {from: addDays(weekStart, -7), to: addDays(weekStart, -1)},
     'Last 2 weeks': {from: addDays(weekStart, -14), to: addDays(weekStart, -1)},
     'This month': getMonthPeriod(today),
-    'Last month': getMonthPeriod(addDays(getMonthStart(today), -1)),
+    'Last month': getMonthPeriod(today, -1),
   };
 }
 
@@ -39,7 +39,7 @@ function buildWeeks({from, to}: PayPeriod): (string | null)[][] {
 /** Splits `period` at month boundaries, and each part into calendar rows. */
 export function buildCalendarMonths(period: PayPeriod) {
   const months = [];
-  for (let from = period.from; from <= period.to; from = getNextMonthStart(from)) {
+  for (let from = period.from; from <= period.to; from = getMonthPeriod(from, 1).from) {
     const monthEnd = getMonthPeriod(from).to;
     const to = monthEnd < period.to ? monthEnd : period.to;
     months.push({firstDate: from, weeks: buildWeeks({from, to})});

@@ -15,7 +15,8 @@ import {PeriodPicker} from './PeriodPicker';
 
 export function PayDaysScreen() {
   const {open} = useNavigate();
-  const {payrollUrl} = useMe().fleet;
+  const {id: driverId, fleet} = useMe();
+  const {payrollUrl} = fleet;
   const {payPeriod, query} = usePayDays();
 
   return (
@@ -38,8 +39,8 @@ export function PayDaysScreen() {
           chevron
           leading={<IconTile icon={MessageCircle} />}
           title="Does a day look wrong?"
-          subtitle="Tell HR in Messages"
-          onPress={() => open('Messages')}
+          subtitle="Message HR"
+          onPress={() => open('Thread', {driverId, kind: 'HR'})}
         />
       </Card>
     </Screen>

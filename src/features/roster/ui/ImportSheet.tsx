@@ -1,7 +1,6 @@
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
-import {View} from 'react-native';
-import {CardRow} from '@/components/ui/card';
+import {DividedRows} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
 import {Sheet} from '@/components/ui/sheet';
@@ -20,21 +19,20 @@ export function ImportSheet({onClose}: {onClose: () => void}) {
       onClose={onClose}
       title="Import a file"
       description="You check every row before it is saved.">
-      <View>
-        {FILES.map(({kind, icon, ...words}, index) => (
-          <CardRow key={kind} first={index === 0}>
-            <ListRow
-              {...words}
-              chevron
-              leading={<IconTile icon={icon} />}
-              onPress={() => {
-                onClose();
-                open('Import', {kind});
-              }}
-            />
-          </CardRow>
+      <DividedRows>
+        {FILES.map(({kind, icon, ...labels}) => (
+          <ListRow
+            key={kind}
+            {...labels}
+            chevron
+            leading={<IconTile icon={icon} />}
+            onPress={() => {
+              onClose();
+              open('Import', {kind});
+            }}
+          />
         ))}
-      </View>
+      </DividedRows>
     </Sheet>
   );
 }

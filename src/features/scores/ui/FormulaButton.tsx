@@ -15,7 +15,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {Button} from '@/components/ui/button';
-import {CardRow} from '@/components/ui/card';
+import {DividedRows} from '@/components/ui/card';
 import {ListRow} from '@/components/ui/list-row';
 import {Sheet} from '@/components/ui/sheet';
 import {Text} from '@/components/ui/text';
@@ -47,17 +47,16 @@ export function FormulaButton() {
         onClose={() => setIsOpen(false)}
         title={TITLE}
         description="Four things add up to 100 points, for a week that runs from Sunday to Saturday. Drivers never see each other's scores.">
-        <View>
-          {METRICS.map((metric, index) => (
-            <CardRow key={metric} first={index === 0}>
-              <ListRow
-                title={METRIC_LABELS[metric]}
-                subtitle={formatMetricRule(metric)}
-                trailing={<Text variant="label">{`${POINTS_POSSIBLE[metric]} points`}</Text>}
-              />
-            </CardRow>
+        <DividedRows>
+          {METRICS.map(metric => (
+            <ListRow
+              key={metric}
+              title={METRIC_LABELS[metric]}
+              subtitle={formatMetricRule(metric)}
+              trailing={<Text variant="label">{`${POINTS_POSSIBLE[metric]} points`}</Text>}
+            />
           ))}
-        </View>
+        </DividedRows>
         <View className="flex-row flex-wrap gap-2">
           {TIERS.map(tier => (
             <Badge key={tier} tone={TIER_TONES[tier]} label={formatTierRange(tier)} />

@@ -3,14 +3,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Select} from '@/components/ui/select';
+import {DAY_LABELS_BY_OFFSET} from '@/shared/lib/fleetClock';
 import type {CalendarDates} from '../calendarParts';
 import {DateSheet} from '../DateSheet';
 import {useField, type FormFieldProps} from './useField';
 
-const NEAR_DAYS: Record<number, string> = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
-
-function pickedDay(date: string, today: string): string {
-  return `${NEAR_DAYS[daysBetween(today, date)] ?? dateInWords(date, 'ddd')}, ${dateInWords(date)}`;
+function formatSelectedDate(date: string, today: string): string {
+  const dayLabel = DAY_LABELS_BY_OFFSET[daysBetween(today, date)] ?? dateInWords(date, 'ddd');
+  return `${dayLabel}, ${dateInWords(date)}`;
 }
 
 export function DateField<Values extends FieldValues, Output>({
@@ -29,7 +29,7 @@ export function DateField<Values extends FieldValues, Output>({
         {...{label, hint, className, error}}
         anchorRef={register}
         icon={CalendarDays}
-        text={date && pickedDay(date, dates.today)}
+        text={date && formatSelectedDate(date, dates.today)}
         onPress={() => setOpen(true)}
       />
       <DateSheet

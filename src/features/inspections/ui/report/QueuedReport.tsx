@@ -4,10 +4,10 @@ import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {ProgressBar} from '@/components/ui/progress-bar';
 import type {QueuedInspection} from '@/entities/inspection';
-import {useSession} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
 import {Screen} from '@/shared/ui/Screen';
 import {useErrorToast} from '@/shared/ui/useErrorToast';
+import {useOutboxItemActions} from '@/shared/ui/useOutboxItemActions';
 import {checklistOf} from '../../model/courier';
 import {vanInWords} from '../../model/words';
 import {ReportBody} from './ReportBody';
@@ -20,7 +20,7 @@ interface QueuedReportProps {
 
 export function QueuedReport({queued, actions, onEdit}: QueuedReportProps) {
   const {clientId, payload, parkedReason, progress} = queued;
-  const {outbox} = useSession();
+  const {retryItem} = useOutboxItemActions(clientId);
   const clock = useFleetClock();
   const showError = useErrorToast();
   const editReport = () => onEdit(queued).catch(showError);
@@ -36,7 +36,7 @@ export function QueuedReport({queued, actions, onEdit}: QueuedReportProps) {
           tone="danger"
           title="Not sent"
           message={parkedReason}
-          action={{label: 'Retry', onPress: () => outbox.retry(clientId)}}
+          action={{label: 'Retry', onPress: retryItem}}
         />
       ) : (
         <Banner

@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Upload from 'lucide-react-native/icons/upload';
-import {View} from 'react-native';
-import {CardRow} from '@/components/ui/card';
+import {DividedRows} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
 import {Sheet} from '@/components/ui/sheet';
@@ -22,26 +21,22 @@ export function AddEventsSheet({onLogEvent, onClose}: AddEventsSheetProps) {
 
   return (
     <Sheet open title="Add safety events" onClose={onClose}>
-      <View>
-        <CardRow first>
-          <ListRow
-            chevron
-            leading={<IconTile icon={Upload} />}
-            title="Import a file"
-            subtitle="The safety export, as CSV or Excel"
-            onPress={openImport}
-          />
-        </CardRow>
-        <CardRow first={false}>
-          <ListRow
-            chevron
-            leading={<IconTile icon={Pencil} />}
-            title="Log an event"
-            subtitle="Something you saw or were told"
-            onPress={onLogEvent}
-          />
-        </CardRow>
-      </View>
+      <DividedRows>
+        <ListRow
+          chevron
+          leading={<IconTile icon={Upload} />}
+          title="Import a file"
+          subtitle="The safety export, as CSV or Excel"
+          onPress={openImport}
+        />
+        <ListRow
+          chevron
+          leading={<IconTile icon={Pencil} />}
+          title="Log an event"
+          subtitle="Something you saw or were told"
+          onPress={onLogEvent}
+        />
+      </DividedRows>
     </Sheet>
   );
 }

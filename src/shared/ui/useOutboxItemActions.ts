@@ -1,12 +1,14 @@
 import {useConfirm} from '@/components/ui/confirm';
 import {useSession} from '@/shared/auth';
+import {useErrorToast} from './useErrorToast';
 
-/** Returns a function that removes the outbox item `clientId` after the user confirms. */
-export function useDiscardOutboxItem(clientId: string) {
+/** The Retry and Discard actions of the rejected outbox item `clientId`. */
+export function useOutboxItemActions(clientId: string) {
   const {outbox} = useSession();
   const confirm = useConfirm();
+  const showError = useErrorToast();
 
-  return async () => {
+  async function confirmDiscard() {
     const isConfirmed = await confirm({
       title: 'Discard this?',
       message: 'It will be removed from this phone, and never sent.',
@@ -15,5 +17,10 @@ export function useDiscardOutboxItem(clientId: string) {
       danger: true,
     });
     if (isConfirmed) await outbox.discard(clientId);
+  }
+
+  return {
+    retryItem: () => void outbox.retry(clientId).catch(showError),
+    discardItem: () => void confirmDiscard().catch(showError),
   };
 }
