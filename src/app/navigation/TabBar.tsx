@@ -50,10 +50,10 @@ function TabButton({tab, selected, onPress}: TabButtonProps) {
 }
 
 export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: RoleTab[]}) {
-  const {scheme, textScale} = useTheme();
+  const appTheme = useTheme();
   const theme = useMemo(
-    () => ({scheme, textScale: Math.min(textScale, LARGEST_TEXT_SCALE)}),
-    [scheme, textScale],
+    () => ({...appTheme, appTextScale: Math.min(appTheme.appTextScale, LARGEST_TEXT_SCALE)}),
+    [appTheme],
   );
 
   return (

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Card, CardRow} from '@/components/ui/card';
 import {SectionTitle} from '@/components/ui/section-title';
 import {shadows} from '@/components/ui/theme';
@@ -113,6 +113,7 @@ export function ItemList<Item>({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />

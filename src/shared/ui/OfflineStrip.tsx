@@ -43,9 +43,11 @@ function SessionStrip() {
   const content = (
     <>
       <Icon as={isAlarm ? CircleAlert : CloudOff} size={18} tone={tone} />
-      <Text variant="small" tone={tone} aria-live="polite" className="flex-1">
-        {words}
-      </Text>
+      <View aria-live="polite" className="flex-1">
+        <Text variant="small" tone={tone}>
+          {words}
+        </Text>
+      </View>
     </>
   );
 

@@ -53,7 +53,7 @@ export function PhoneField<Values extends FieldValues, Output>({
             onPress={() => setPicking(true)}
           />
         )}
-        <View className="grow" style={{flexBasis: NUMBER_WIDTH * textScale}}>
+        <View className="shrink grow" style={{flexBasis: NUMBER_WIDTH * textScale}}>
           <Input
             hideLabel
             label={label}

@@ -93,9 +93,11 @@ export function TimeSheet({title, initial, onPick, onClose}: TimeSheetProps) {
           label="One minute earlier"
           onPress={() => set(hour, minute - 1)}
         />
-        <Text variant="figure" aria-live="polite" className="flex-1 text-center">
-          {timeInWords(time)}
-        </Text>
+        <View aria-live="polite" className="flex-1">
+          <Text variant="figure" className="text-center">
+            {timeInWords(time)}
+          </Text>
+        </View>
         <IconButton
           variant="tinted"
           icon={Plus}

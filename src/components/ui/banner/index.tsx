@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
+import {useVoiceOverAnnouncement} from '../announcement';
 import {Icon} from '../icon';
 import {Pressable} from '../pressable';
 import {Text} from '../text';
@@ -33,6 +34,7 @@ export function Banner({
   icon = toneIcons[tone],
   action,
 }: BannerProps) {
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

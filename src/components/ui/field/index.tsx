@@ -2,6 +2,7 @@ import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode, Ref} from 'react';
 import {View} from 'react-native';
+import {useVoiceOverAnnouncement} from '../announcement';
 import {Icon} from '../icon';
 import {ScrollAnchor, type ScrollAnchorHandle} from '../scroll-anchor';
 import {Text} from '../text';
@@ -12,6 +13,7 @@ export const fieldBoxStyle = tva({
 });
 
 export function FieldError({message}: {message?: string | null}) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">

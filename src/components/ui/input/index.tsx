@@ -5,7 +5,7 @@ import {Keyboard, TextInput, View, type TextInputProps} from 'react-native';
 import {Field, fieldBoxStyle, type FieldProps} from '../field';
 import {Icon} from '../icon';
 import type {ScrollAnchorHandle} from '../scroll-anchor';
-import {usePalette, useTheme, useTypeSize} from '../theme';
+import {useMaxFontSizeMultiplier, usePalette, useTheme, useTypeSize} from '../theme';
 
 const VERTICAL_PADDING = 12;
 
@@ -36,6 +36,7 @@ export function Input({
   const palette = usePalette();
   const {scheme} = useTheme();
   const {fontSize, lineHeight} = useTypeSize('body');
+  const maxFontSizeMultiplier = useMaxFontSizeMultiplier('body');
   const [focused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   const anchor = useRef<ScrollAnchorHandle>(null);
@@ -72,6 +73,7 @@ export function Input({
           placeholderTextColor={palette.muted}
           cursorColor={palette.action}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           {...props}
           onFocus={event => {
             setFocused(true);

@@ -1,8 +1,8 @@
 import {vars} from 'nativewind';
 import {useMemo, type ReactNode} from 'react';
-import {StatusBar, useColorScheme, View} from 'react-native';
+import {StatusBar, useColorScheme, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {ThemeContext} from '../theme';
+import {MAX_TEXT_SCALE, ThemeContext} from '../theme';
 import {cssNameOf, palettes, type Palette} from '../theme/tokens';
 
 export {OverlayHost} from './OverlayHost';
@@ -26,10 +26,14 @@ interface KitProviderProps {
   children: ReactNode;
 }
 
-export function KitProvider({appearance, textScale, children}: KitProviderProps) {
+export function KitProvider({appearance, textScale: appTextScale, children}: KitProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const theme = useMemo(() => ({scheme, textScale}), [scheme, textScale]);
+  const textScale = Math.min(appTextScale * useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const theme = useMemo(
+    () => ({scheme, appTextScale, textScale}),
+    [scheme, appTextScale, textScale],
+  );
 
   return (
     <ThemeContext value={theme}>

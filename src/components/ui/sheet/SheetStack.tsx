@@ -23,13 +23,19 @@ export function useSheetStack(): Stack {
   return stack;
 }
 
+interface SheetStackProps {
+  onOpenChange: (hasOpenSheet: boolean) => void;
+  children: ReactNode;
+}
+
 /**
  * Draws the open sheets over the app. BottomSheetModal would leave the covered screen open to
  * screen readers, and it passes content on a render late, which makes an input's cursor jump.
  */
-export function SheetStack({children}: {children: ReactNode}) {
+export function SheetStack({onOpenChange, children}: SheetStackProps) {
   const [layers, setLayers] = useState<Layer[]>([]);
   const top = layers.findLast(layer => !layer.leaving);
+  const hasOpenSheet = top !== undefined;
   const closeTop = top?.content.onClose;
   const leavingCount = layers.filter(layer => layer.leaving).length;
 
@@ -50,6 +56,8 @@ export function SheetStack({children}: {children: ReactNode}) {
     [],
   );
 
+  useEffect(() => onOpenChange(hasOpenSheet), [onOpenChange, hasOpenSheet]);
+
   useEffect(() => {
     if (leavingCount === 0) return;
     const timer = setTimeout(() => setLayers(all => all.filter(layer => !layer.leaving)), SLIDE_MS);
@@ -67,7 +75,7 @@ export function SheetStack({children}: {children: ReactNode}) {
 
   return (
     <StackContext value={stack}>
-      <View aria-hidden={!!top} collapsable={false} className="flex-1">
+      <View aria-hidden={hasOpenSheet} collapsable={false} className="flex-1">
         {children}
       </View>
       {layers.map(layer => (
@@ -78,7 +86,7 @@ export function SheetStack({children}: {children: ReactNode}) {
           aria-modal={layer === top}
           aria-hidden={layer !== top}
           onAccessibilityEscape={layer.content.onClose}
-          style={[StyleSheet.absoluteFill, layer.leaving && styles.deaf]}>
+          style={[StyleSheet.absoluteFill, layer.leaving && styles.blockTouches]}>
           <SheetPanel {...layer.content} leaving={layer.leaving} />
         </View>
       ))}
@@ -87,4 +95,4 @@ export function SheetStack({children}: {children: ReactNode}) {
 }
 
 // Swallows the second half of a double tap on whatever closed the sheet.
-const styles = StyleSheet.create({deaf: {pointerEvents: 'box-only'}});
+const styles = StyleSheet.create({blockTouches: {pointerEvents: 'box-only'}});

@@ -33,7 +33,10 @@ function OpenSheet({dirty, onClose, ...content}: OpenSheetProps) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    return () => stack.hide(id);
+    return () => {
+      Keyboard.dismiss();
+      stack.hide(id);
+    };
   }, [stack, id]);
 
   return null;

@@ -8,5 +8,13 @@ interface SpinnerProps {
 }
 
 export function Spinner({label = 'Loading', tone = 'action', size}: SpinnerProps) {
-  return <ActivityIndicator aria-label={label} color={usePalette()[tone]} size={size} />;
+  // ActivityIndicator does not map `aria-label` to its native view.
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={label}
+      color={usePalette()[tone]}
+      size={size}
+    />
+  );
 }

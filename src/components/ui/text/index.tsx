@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
-import {usePalette, useTypeSize, type Color} from '../theme';
+import {useMaxFontSizeMultiplier, usePalette, useTypeSize, type Color} from '../theme';
 
 const weights = {regular: '400', medium: '500', bold: '700'} as const;
 
@@ -29,11 +29,13 @@ interface TextProps extends NativeTextProps {
 export function Text({variant = 'body', tone, weight, style, ...props}: TextProps) {
   const preset = variants[variant];
   const size = useTypeSize(preset.step);
+  const maxFontSizeMultiplier = useMaxFontSizeMultiplier(preset.step);
   const color = usePalette()[tone ?? preset.tone];
   const fontWeight = weights[weight ?? preset.weight];
 
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[{...size, color, fontWeight}, variant === 'overline' && capitals, style]}
       {...props}
     />

@@ -3,12 +3,18 @@ import {palettes, typeScale, type Color} from './tokens';
 
 export {paint, radii, shadows, type Color, type Palette} from './tokens';
 
+// WCAG's 200%. iOS alone goes to 357%, where a header and a footer would fill the screen.
+export const MAX_TEXT_SCALE = 2;
+
 interface Theme {
   scheme: keyof typeof palettes;
+  /** The app's own text size setting. React Native applies the system's font scale on top. */
+  appTextScale: number;
+  /** Both scales combined, for layouts that depend on the rendered size of text. */
   textScale: number;
 }
 
-export const ThemeContext = createContext<Theme>({scheme: 'light', textScale: 1});
+export const ThemeContext = createContext<Theme>({scheme: 'light', appTextScale: 1, textScale: 1});
 
 export const useTheme = () => useContext(ThemeContext);
 
@@ -17,11 +23,17 @@ export const usePalette = () => palettes[useTheme().scheme];
 
 /** A step of the type scale at the text size that the person chose. */
 export function useTypeSize(step: keyof typeof typeScale) {
-  const {textScale} = useTheme();
+  const {appTextScale} = useTheme();
   const {fontSize, lineHeight} = typeScale[step];
   // The one large figure is legible at any setting, and has no room to grow.
-  const scale = step === 'display' ? 1 : textScale;
+  const scale = step === 'display' ? 1 : appTextScale;
   return {fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale)};
+}
+
+/** The `maxFontSizeMultiplier` that keeps `step` within MAX_TEXT_SCALE. */
+export function useMaxFontSizeMultiplier(step: keyof typeof typeScale) {
+  const {appTextScale} = useTheme();
+  return step === 'display' ? 1 : MAX_TEXT_SCALE / appTextScale;
 }
 
 /** The pastel ground of each meaning. The colour of the same name reads on it. */

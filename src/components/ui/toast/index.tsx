@@ -5,15 +5,16 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../icon';
-import {KeyboardSafeView} from '../keyboard-safe-view';
 import {Pressable} from '../pressable';
 import {Text} from '../text';
 import {shadows} from '../theme';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 7000;
 // Clears the tab bar or a screen's footer.
 const BOTTOM_CLEARANCE = 88;
+const TOP_MARGIN = 8;
 
 interface ToastOptions {
   tone?: 'good' | 'danger';
@@ -31,8 +32,17 @@ export function useToast(): ShowToast {
   return show;
 }
 
-export function ToastHost({children}: {children: ReactNode}) {
-  const {bottom} = useSafeAreaInsets();
+/** A sheet's buttons and the keyboard both occupy the bottom edge, so a toast then uses the top. */
+function useToastPosition(hasOpenSheet: boolean) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return hasOpenSheet || isKeyboardVisible
+    ? {top: insets.top + TOP_MARGIN}
+    : {bottom: insets.bottom + BOTTOM_CLEARANCE};
+}
+
+export function ToastHost({hasOpenSheet, children}: {hasOpenSheet: boolean; children: ReactNode}) {
+  const position = useToastPosition(hasOpenSheet);
   const [toast, setToast] = useState<Toast | null>(null);
   const show = useCallback<ShowToast>((message, options) => setToast({message, ...options}), []);
 
@@ -48,14 +58,13 @@ export function ToastHost({children}: {children: ReactNode}) {
     <ToastContext value={show}>
       {children}
       {toast && (
-        <View style={[StyleSheet.absoluteFill, toast.action ? styles.tappable : styles.passive]}>
-          <KeyboardSafeView bottomInset={bottom}>
-            <Animated.View
-              entering={FadeIn.duration(150)}
-              style={[styles.place, {bottom: bottom + BOTTOM_CLEARANCE}]}>
-              <ToastBar {...toast} onDone={() => setToast(null)} />
-            </Animated.View>
-          </KeyboardSafeView>
+        <View
+          testID="toast"
+          className="absolute inset-x-5"
+          style={[position, toast.action ? undefined : styles.passive]}>
+          <Animated.View entering={FadeIn.duration(150)}>
+            <ToastBar {...toast} onDone={() => setToast(null)} />
+          </Animated.View>
         </View>
       )}
     </ToastContext>
@@ -89,8 +98,4 @@ function ToastBar({message, tone, action, onDone}: Toast & {onDone: () => void})
   );
 }
 
-const styles = StyleSheet.create({
-  passive: {pointerEvents: 'none'},
-  tappable: {pointerEvents: 'box-none'},
-  place: {position: 'absolute', left: 20, right: 20},
-});
+const styles = StyleSheet.create({passive: {pointerEvents: 'none'}});

@@ -16,17 +16,11 @@ interface FullScreenProps {
 /** A dark layer over the whole app, by day too, so that nothing competes with the picture. */
 export function FullScreen({title, onClose, children}: FullScreenProps) {
   const {top, bottom} = useSafeAreaInsets();
-  const {textScale} = useTheme();
+  const {appTextScale} = useTheme();
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onShow={Keyboard.dismiss}
-      onRequestClose={onClose}>
-      <KitProvider appearance="dark" textScale={textScale}>
+    <Modal aria-label={title} transparent onShow={Keyboard.dismiss} onRequestClose={onClose}>
+      <KitProvider appearance="dark" textScale={appTextScale}>
         <View className="flex-1 bg-black" style={{paddingTop: top, paddingBottom: bottom}}>
           <View className="flex-row items-center py-1.5 pl-2.5 pr-[58px]">
             <IconButton variant="header" icon={X} label="Close" onPress={onClose} />

@@ -7,6 +7,8 @@ import {usePalette, useTheme, useTypeSize} from '@/components/ui/theme';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 90;
+// Two digits must fit the input's fixed width at the app's largest text size.
+const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 
 interface StepperProps {
   label: string;
@@ -59,6 +61,7 @@ export function Stepper({label, value, max, onChange}: StepperProps) {
         selectTextOnFocus
         cursorColor={palette.action}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
         value={String(value)}
         onChangeText={text => moveTo(Number(text.replace(/\D/g, '')))}
         className="h-12 w-12 rounded-control p-0"
