@@ -1,9 +1,10 @@
+import {addDays} from '@vanside/contract';
 import * as policy from './access-policies';
 import {WEEK_START, type Fixture} from './fixture';
 import {buildIdInput, buildOwnerDayInput, type RouteCases} from './route-case';
 
 const buildPeriodInput = ({today}: Fixture) => ({
-  query: {from: today, to: today, allowPartial: true},
+  query: {from: addDays(today, -13), to: today, allowPartial: true},
 });
 
 export const READ_CASES: RouteCases = {
@@ -33,7 +34,7 @@ export const READ_CASES: RouteCases = {
   listOpenBagOrders: [policy.ANY_STAFF],
   getPickList: [policy.ANY_STAFF],
   listFulfilledBagOrders: [policy.ANY_STAFF],
-  getFulfilledBagTotals: [policy.ANY_STAFF],
+  getFulfilledBagTotals: [policy.ANY_STAFF, buildPeriodInput],
 
   listThreads: [policy.ANY_PERSON],
   getThread: [policy.HIDDEN_FROM_DISPATCH, ({getHrThread}) => buildIdInput(getHrThread())],
