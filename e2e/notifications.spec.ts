@@ -1,5 +1,5 @@
 import {routes} from '@vanside/contract';
-import {callOut} from '../server/test/morning';
+import {createCallOut} from '../server/test/requests';
 import {expect, test, type Fleet, type Phone} from './support';
 
 const ROUTE = {routeCode: 'CX142', station: 'DWA7 Kent', shiftStart: '09:50'};
@@ -58,7 +58,7 @@ test('with the route toggle off, Home updates without a notification', async ({
 test('a tap that starts the app opens the record', async ({fleet, openPhone}) => {
   const hr = await openPhone(fleet.hr);
   const {date} = await fleet.driver.call(routes.getToday);
-  const {reason} = await callOut(fleet.driver, date);
+  const {reason} = await createCallOut(fleet.driver, date);
 
   await hr.tapNotification('Maya Torres called out', {coldStart: true});
 

@@ -1,5 +1,5 @@
 import {routes} from '@vanside/contract';
-import {approveTimeOff} from '../server/test/payroll';
+import {approveTimeOff} from '../server/test/requests';
 import {expect, test} from './support';
 import {getFleetDate} from './support/fleet-date';
 

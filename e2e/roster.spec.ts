@@ -1,7 +1,7 @@
 import {routes} from '@vanside/contract';
 import {joinLines} from '../server/test/imports';
-import {callOut} from '../server/test/morning';
 import {unusedPhone} from '../server/test/people';
+import {createCallOut} from '../server/test/requests';
 import {expect, test, type Fleet} from './support';
 
 const ROUTE = {routeCode: 'CX142', station: 'DWA7 Kent', shiftStart: '09:50', vanId: 'V-218'};
@@ -60,7 +60,7 @@ test('the route of a driver who calls out is handed over from Roster', async ({
   await assignRoute(fleet);
   const dispatcher = await openPhone(fleet.dispatcher);
   await expect(dispatcher.button('0 Called out')).toBeVisible();
-  await callOut(fleet.driver, await getToday(fleet));
+  await createCallOut(fleet.driver, await getToday(fleet));
 
   await dispatcher.button('Hand over CX142').click();
   await dispatcher.getByRole('radio', {name: 'Andre Wells'}).click();

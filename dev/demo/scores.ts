@@ -54,5 +54,5 @@ export const seedScores: DemoSeed = async ({fleetId, drivers, today}, {db, clock
       return weeks.changeBy({driverId, weekStart, safetySource, ...metrics});
     }),
   );
-  await saveScores(db, changes, {fleetId, now: clock(), alreadyTold: driverIds});
+  await saveScores(db, changes, {fleetId, now: clock(), notifiedDriverIds: driverIds});
 };

@@ -1,4 +1,5 @@
 import {routes, type ImportKind, type ImportOptions} from '@vanside/contract';
+import Papa from 'papaparse';
 import writeWorkbook, {type SheetData} from 'write-excel-file/node';
 import type {Client} from './client';
 
@@ -27,3 +28,11 @@ export async function importFile(staff: Client, kind: ImportKind, file: ImportFi
   await staff.call(routes.applyImport, {params: {id: preview.id}});
   return preview;
 }
+
+type Rows = (string | number)[][];
+
+/** For `test.each`: encodes the same rows in each format that an import accepts. */
+export const FILE_FORMATS = [
+  {extension: 'csv', encodeRows: async (rows: Rows) => Buffer.from(Papa.unparse(rows))},
+  {extension: 'xlsx', encodeRows: (rows: Rows) => buildWorkbook(rows)},
+];

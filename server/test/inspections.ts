@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {INSPECTION_ITEMS, type InspectionItem, type NewInspection} from '@vanside/contract';
+import {INSPECTION_ITEMS, routes, type InspectionItem, type NewInspection} from '@vanside/contract';
+import type {PersonClient} from './person-client';
 
 type Faults = Partial<Record<InspectionItem, {note?: string; photoKeys?: string[]}>>;
 
@@ -18,4 +19,9 @@ export function inspectionReport(
     })),
     ...details,
   };
+}
+
+export async function reportCrackedMirror(driver: PersonClient, vanId: string) {
+  const mirrors = {note: 'Cracked', photoKeys: [await driver.uploadPhoto()]};
+  return driver.call(routes.submitInspection, {body: inspectionReport({vanId}, {mirrors})});
 }

@@ -11,10 +11,9 @@ import {
   pageOf,
   pageQuery,
   route,
-  textField,
   wholeField,
 } from '../core';
-import {batchAnswer, batchOf} from '../imports';
+import {batchAnswer, batchOf, driverExternalIdField} from '../imports';
 import {
   assignmentBody,
   assignmentSchema,
@@ -112,7 +111,7 @@ export const assignmentRoutes = {
     access: {scope: 'routing'},
     body: batchOf(
       object({
-        driverExternalId: textField('The driver ID', 100).required(),
+        driverExternalId: driverExternalIdField,
         date: dateField('The date').required(),
       }).concat(assignmentBody),
     ),

@@ -2,6 +2,7 @@ import {object, type InferType} from 'yup';
 import {
   choiceField,
   clearable,
+  clientIdField,
   dateField,
   flagField,
   idField,
@@ -15,7 +16,7 @@ import {BAG_DRAWINGS} from './schemas';
 const note = clearable(textField('The note', limits.noteChars));
 
 export const bagOrderBody = object({
-  clientId: idField('The client id').required('The client id is missing.'),
+  clientId: clientIdField,
   counts: bagCountsField,
   note,
 });

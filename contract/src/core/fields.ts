@@ -114,3 +114,6 @@ export const phoneField = () =>
   }).meta({jsonSchema: {description: 'An E.164 number, such as +12065550142.'}});
 
 export const idParams = object({id: idField('The id').required()});
+
+/** The idempotency key of a create. */
+export const clientIdField = idField('The client id').required('The client id is missing.');

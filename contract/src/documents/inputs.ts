@@ -1,11 +1,11 @@
 import {object, type InferType} from 'yup';
-import {choiceField, dateField, idField, limits, textField} from '../core';
+import {choiceField, clientIdField, dateField, idField, limits, textField} from '../core';
 import {DOCUMENT_KINDS} from './schemas';
 
 export const GOALS_MAX_CHARS = 4_000;
 
 export const newDocumentBody = object({
-  clientId: idField('The client id').nullable(),
+  clientId: clientIdField.notRequired(),
   driverId: idField('The driver').required('Choose a driver.'),
   kind: choiceField('The type', DOCUMENT_KINDS).required('Choose a type.'),
   body: textField('The text', limits.documentChars).required('Write the text of the document.'),

@@ -1,5 +1,5 @@
 import {mixed, object, type AnyObjectSchema, type InferType} from 'yup';
-import {anId, limits, listOf} from '../core';
+import {anId, limits, listOf, textField} from '../core';
 import {importRow, rowCounts} from './schemas';
 
 /**
@@ -15,5 +15,7 @@ export function batchOf<Item extends AnyObjectSchema>(item: Item) {
       .meta({item, maxItems: limits.linkBatchRows}),
   });
 }
+
+export const driverExternalIdField = textField('The driver ID', 100).required();
 
 export const batchAnswer = object({id: anId, counts: rowCounts, rows: listOf(importRow)});

@@ -1,6 +1,7 @@
 import {object, type ISchema, type InferType} from 'yup';
 import {
   choiceField,
+  clientIdField,
   dateField,
   driverPageQuery,
   flagField,
@@ -65,7 +66,7 @@ const checklist = listField(checkedItem, limits.pageRows, 'The checklist has too
   });
 
 export const inspectionBody = object({
-  clientId: idField('The client id').required('The client id is missing.'),
+  clientId: clientIdField,
   performedAt: instantField('The time of the inspection').nullable(),
   odometer: inspectionFields.odometer,
   vanId: inspectionFields.vanId.nullable(),

@@ -1,4 +1,4 @@
-import {array, object, type InferType} from 'yup';
+import {object, type InferType} from 'yup';
 import {
   LINK_SCOPES,
   STAFF,
@@ -7,6 +7,7 @@ import {
   anInstant,
   choiceField,
   idParams,
+  listField,
   listOf,
   oneOf,
   route,
@@ -19,11 +20,14 @@ const SCOPES_REQUIRED = 'Choose at least one thing that the key can do.';
 
 export const linkKeyBody = object({
   name: textField('The name', 60).required('Name the system that will use this key.'),
-  scopes: array(choiceField('A scope', LINK_SCOPES).required(SCOPES_REQUIRED))
+  scopes: listField(
+    choiceField('A scope', LINK_SCOPES).required(SCOPES_REQUIRED),
+    LINK_SCOPES.length,
+    'List each scope once.',
+  )
     .typeError('The scopes must be a list.')
     .required(SCOPES_REQUIRED)
-    .min(1, SCOPES_REQUIRED)
-    .max(LINK_SCOPES.length, 'List each scope once.'),
+    .min(1, SCOPES_REQUIRED),
 });
 export type NewLinkKey = InferType<typeof linkKeyBody>;
 

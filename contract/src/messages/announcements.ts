@@ -6,7 +6,7 @@ import {
   anId,
   anInstant,
   choiceField,
-  idField,
+  clientIdField,
   oneOf,
   textField,
 } from '../core';
@@ -20,7 +20,7 @@ export const audienceSchema = object({audience: oneOf(AUDIENCES), wave: aString.
 export type AnnouncementAudience = InferType<typeof audienceSchema>;
 
 export const newAnnouncementSchema = object({
-  clientId: idField('The client id').required('An announcement needs a client id.'),
+  clientId: clientIdField,
   body: messageText.required('Write the announcement.'),
   audience: choiceField('The audience', AUDIENCES).required('Choose who gets it.'),
   wave: textField('The wave', 100)

@@ -1,12 +1,12 @@
 import {object, type InferType} from 'yup';
-import {idField, limits, textField, type ErrorDetail} from '../core';
+import {clientIdField, idField, limits, textField, type ErrorDetail} from '../core';
 import type {Message} from './threads';
 
 export const messageText = textField('A message', limits.messageChars);
 
 export const newMessageSchema = object({
   threadId: idField('The thread').required('Say which thread the message is for.'),
-  clientId: idField('The client id').required('A message needs a client id.'),
+  clientId: clientIdField,
   body: messageText.nullable(),
   attachmentKey: idField('The photo').nullable(),
 }).test('content', 'Write a message or add a photo.', sent => !!(sent.body || sent.attachmentKey));

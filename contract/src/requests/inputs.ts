@@ -1,5 +1,5 @@
 import {object, type InferType} from 'yup';
-import {choiceField, dateField, idField, limits, textField} from '../core';
+import {choiceField, clientIdField, dateField, limits, textField} from '../core';
 import {callOutDates, daysOffCount} from './days';
 import {REQUEST_DECISIONS, REQUEST_TYPES} from './schemas';
 
@@ -9,7 +9,7 @@ const TIME_OFF_MAX_DAYS = 366;
 const REASON_TOO_SHORT = `Give a reason of at least ${REASON_MIN_CHARS} characters.`;
 
 export const newRequestBody = object({
-  clientId: idField('The client id').nullable(),
+  clientId: clientIdField.notRequired(),
   type: choiceField('The type', REQUEST_TYPES).required('Choose a type.'),
   startDate: dateField('The start date').nullable(),
   endDate: dateField('The end date').nullable(),

@@ -1,6 +1,7 @@
 import {object, type InferType} from 'yup';
 import {
   choiceField,
+  clientIdField,
   driverPageQuery,
   flagField,
   flagParam,
@@ -35,7 +36,7 @@ export const safetyEventQuery = driverPageQuery.shape({
 export type SafetyEventQuery = InferType<typeof safetyEventQuery>;
 
 export const newSafetyEventBody = object({
-  clientId: idField('The client id').required('The client id is missing.'),
+  clientId: clientIdField,
   driverId: idField('The driver').required('Choose a driver.'),
   type: safetyEventFields.type.required('Choose what happened.'),
   occurredAt: safetyEventFields.occurredAt.required('Say when it happened.'),

@@ -1,6 +1,6 @@
 import {object} from 'yup';
-import {DRIVERS, ROLES, STAFF, aNumber, idParams, pageOf, route, textField} from '../core';
-import {batchAnswer, batchOf} from '../imports';
+import {DRIVERS, ROLES, STAFF, aNumber, idParams, pageOf, route} from '../core';
+import {batchAnswer, batchOf, driverExternalIdField} from '../imports';
 import {
   newSafetyEventBody,
   safetyDecisionBody,
@@ -91,7 +91,7 @@ export const safetyRoutes = {
     access: {scope: 'safety'},
     body: batchOf(
       object({
-        driverExternalId: textField('The driver ID', 100).required(),
+        driverExternalId: driverExternalIdField,
         ...safetyEventFields,
         externalId: safetyEventFields.externalId.required(),
         type: safetyEventFields.type.required(),

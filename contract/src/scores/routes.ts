@@ -9,9 +9,8 @@ import {
   pageOf,
   pageQuery,
   route,
-  textField,
 } from '../core';
-import {batchAnswer, batchOf} from '../imports';
+import {batchAnswer, batchOf, driverExternalIdField} from '../imports';
 import {metricRules, scoreEntry, scoreWeek, sundayField, typedScore, weeklyScore} from './schemas';
 
 const driverWeekParams = idParams.shape({weekStart: sundayField.required()});
@@ -78,7 +77,7 @@ export const scoreRoutes = {
     access: {scope: 'scores'},
     body: batchOf(
       object({
-        driverExternalId: textField('The driver ID', 100).required(),
+        driverExternalId: driverExternalIdField,
         weekStart: dateField('The week').required(),
         ...metricRules,
       }),

@@ -1,4 +1,4 @@
-import {array, object, type InferType} from 'yup';
+import {object, type InferType} from 'yup';
 import {
   aFlag,
   aNumber,
@@ -6,6 +6,7 @@ import {
   anId,
   anInstant,
   choiceField,
+  listField,
   listOf,
   oneOf,
   textField,
@@ -23,11 +24,14 @@ export const webhookBody = object({
   url: textField('The address', 500)
     .required(INVALID_WEBHOOK_URL)
     .matches(/^https?:\/\/\S+$/i, INVALID_WEBHOOK_URL),
-  events: array(choiceField('An event', WEBHOOK_EVENT_TYPES).required(EVENTS_REQUIRED))
+  events: listField(
+    choiceField('An event', WEBHOOK_EVENT_TYPES).required(EVENTS_REQUIRED),
+    WEBHOOK_EVENT_TYPES.length,
+    'List each event once.',
+  )
     .typeError('The events must be a list.')
     .required(EVENTS_REQUIRED)
-    .min(1, EVENTS_REQUIRED)
-    .max(WEBHOOK_EVENT_TYPES.length, 'List each event once.'),
+    .min(1, EVENTS_REQUIRED),
 });
 export type WebhookInput = InferType<typeof webhookBody>;
 

@@ -8,7 +8,7 @@ import {documents} from './documents';
 import {fleet} from './fleet';
 import {health} from './health';
 import {home} from './home';
-import {importsOf} from './imports';
+import {createImportsFeature} from './imports';
 import {inspections} from './inspections';
 import {linkKeys} from './link-keys';
 import {media} from './media';
@@ -34,7 +34,7 @@ export const features: Feature[] = [
   fleet,
   health,
   home,
-  importsOf([rosterImporter, routesImporter, safetyEventImporter, scoreImporter]),
+  createImportsFeature([rosterImporter, routesImporter, safetyEventImporter, scoreImporter]),
   inspections,
   linkKeys,
   media,

@@ -1,7 +1,7 @@
 import {routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
-import {assignRoute} from '../../../test/payroll';
 
 const server = await startTestServer();
 // 11:00 in the fleet's time zone, which is after the shift start.

@@ -1,7 +1,9 @@
 import {addDays, routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
-import {callOut, reportCrackedMirror} from '../../../test/morning';
+import {reportCrackedMirror} from '../../../test/inspections';
+import {createCallOut} from '../../../test/requests';
 import {findAssignmentWarnings} from './warnings';
 
 const server = await startTestServer();
@@ -14,10 +16,7 @@ async function morning() {
     ...fleet,
     date: today,
     assign: ({id}: {id: string}, details: object, date = today) =>
-      call(routes.assignRoute, {
-        params: {id, date},
-        body: {routeCode: 'CX1', station: 'DWA7', shiftStart: '09:50', ...details},
-      }),
+      assignRoute(fleet.dispatcher, {id}, date, {routeCode: 'CX1', ...details}),
     async warningsFor(
       {id}: {id: string},
       query: {routeCode?: string; vanId?: string},
@@ -31,7 +30,7 @@ async function morning() {
 
 test('a driver who is out is warned of for that day only', async () => {
   const {warningsFor, driver, date} = await morning();
-  await callOut(driver, date);
+  await createCallOut(driver, date);
   expect(await warningsFor(driver, {})).toEqual(['This driver has called out for that day.']);
   expect(await warningsFor(driver, {}, addDays(date, 1))).toEqual([]);
 });

@@ -1,9 +1,9 @@
 import {routes, type ImportOptions} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
-import {FILE_FORMATS} from '../../../test/file-formats';
 import {startTestServer} from '../../../test/harness';
-import {importFile, joinLines} from '../../../test/imports';
-import {callOut, reportCrackedMirror} from '../../../test/morning';
+import {FILE_FORMATS, importFile, joinLines} from '../../../test/imports';
+import {reportCrackedMirror} from '../../../test/inspections';
+import {createCallOut} from '../../../test/requests';
 
 const server = await startTestServer();
 
@@ -158,7 +158,7 @@ describe('the preview warns of', () => {
 
   test('a driver who is off', async () => {
     const {importLines, driver, date} = await createImportingFleet();
-    await callOut(driver, date);
+    await createCallOut(driver, date);
     const {rows} = await importLines(lines);
     expect(rows[0]?.warnings).toEqual(['This driver has called out for that day.']);
   });

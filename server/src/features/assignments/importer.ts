@@ -1,8 +1,9 @@
 import {ROUTE_DETAILS, dateInWords, formatRouteSummary} from '@vanside/contract';
+import {memoize} from 'es-toolkit';
 import {createBatchLookup} from '../../platform/batch-lookup';
 import {changedFields} from '../../platform/records';
 import {saveFleetSettings} from '../fleet';
-import {RowProblem, defineDriverImporter, onceEach, type Verdict} from '../imports';
+import {RowProblem, defineDriverImporter, type Verdict} from '../imports';
 import {lockRoster} from '../people';
 import {columns} from './import-columns';
 import {applyDefaults, loadImportDefaults} from './import-defaults';
@@ -59,7 +60,7 @@ export const routesImporter = defineDriverImporter({
         warnings: plan.status === 'problem' ? [] : warnings.get(plan),
       }));
     });
-    const formatGroup = onceEach(date => dateInWords(date, 'ddd, MMM D'));
+    const formatGroup = memoize((date: string) => dateInWords(date, 'ddd, MMM D'));
     const hasPastDate = validRows.some(({date}) => date < today);
 
     return {

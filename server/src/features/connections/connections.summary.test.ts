@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
 import {createLinkClient} from '../../../test/link-keys';
 import {PAY_PERIOD} from '../../../test/payroll';
-import {startWebhookReceiver} from '../../../test/webhook-receiver';
+import {startWebhookReceiver} from '../../../test/webhooks';
 
 const server = await startTestServer({allowedHosts: ['127.0.0.1']});
 

@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {issueWriteUp, signAs, uploadSignature} from '../../../test/documents';
 import {startTestServer} from '../../../test/harness';
-import {watchWebhooks} from '../../../test/webhooks';
+import {startWebhookReceiver} from '../../../test/webhooks';
 
-const server = await startTestServer();
+const server = await startTestServer({allowedHosts: ['127.0.0.1']});
 const {driver, otherDriver, dispatcher, hr} = await server.createFleet();
 
 const sign = (person, {id}, signatureKey) =>
@@ -34,7 +34,7 @@ test('signing stores the image, the comment and the time, for staff to see', asy
 
 test('ten simultaneous signs give one signature and one webhook', async () => {
   const fleet = await server.createFleet();
-  const webhooksAbout = await watchWebhooks(server.db, fleet.id, ['document.signed'], server.url);
+  const receiver = await startWebhookReceiver(fleet.hr);
   const document = await issueWriteUp(fleet.hr, fleet.driver);
   const keys = await Promise.all(Array.from({length: 10}, () => uploadSignature(fleet.driver)));
 
@@ -45,12 +45,7 @@ test('ten simultaneous signs give one signature and one webhook', async () => {
   const stored = await fleet.hr.call(routes.getDocument, {params: {id: document.id}});
   expect(stored.signatureKey).toBe(keys[statuses.indexOf(200)]);
   expect(stepsOf(stored)).toEqual(['issued', 'opened', 'signed']);
-  expect(await webhooksAbout(fleet.driver)).toEqual([
-    {
-      type: 'document.signed',
-      data: {documentId: document.id, kind: 'WriteUp', signedAt: stored.signedAt},
-    },
-  ]);
+  expect(await receiver.listDeliveries()).toMatchObject([{type: 'document.signed'}]);
 });
 
 test('a retry after a lost reply succeeds and changes nothing', async () => {

@@ -1,5 +1,6 @@
 import {HOUR_MS, addDays, instantOf, routes} from '@vanside/contract';
 import {afterEach, expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
 
 // The fleet is in Los Angeles, most of a day behind this server.
@@ -11,8 +12,7 @@ afterEach(server.clock.reset);
 async function driverWithShiftsOn(...dates: string[]) {
   const {dispatcher, driver} = await server.createFleet({timezone: 'America/Los_Angeles'});
   for (const date of dates) {
-    const body = {routeCode: `R ${date}`, station: 'DWA7', shiftStart: '07:00'};
-    await dispatcher.call(routes.assignRoute, {params: {id: driver.id, date}, body});
+    await assignRoute(dispatcher, driver, date, {routeCode: `R ${date}`, shiftStart: '07:00'});
   }
   return (instant: string) => {
     server.clock.set(instant);

@@ -1,7 +1,8 @@
 import {addDays, routes, weekStartOf} from '@vanside/contract';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {callOut, reportCrackedMirror} from '../../../test/morning';
+import {reportCrackedMirror} from '../../../test/inspections';
+import {createCallOut} from '../../../test/requests';
 import {sql} from '../../platform/db';
 
 const server = await startTestServer();
@@ -33,7 +34,7 @@ test("a full day comes in one small answer, and none of it in another driver's",
     });
   const [, assignment, nextAssignment] = await Promise.all([-1, 0, 3, 5].map(assign));
   const inspection = await reportCrackedMirror(driver, 'V-218');
-  const absence = await callOut(driver, addDays(date, 1));
+  const absence = await createCallOut(driver, addDays(date, 1));
   const document = {driverId: driver.id, body: 'Keep a safe distance.'};
   await dispatcher.call(routes.issueDocument, {body: {...document, kind: 'WriteUp'}});
   const plan = await dispatcher.call(routes.issueDocument, {

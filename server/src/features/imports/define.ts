@@ -1,8 +1,8 @@
 import {createMatcher, driverColumns, sharersIn, type Mention} from './drivers';
 import type {Columns, DriverFieldsOf, Entry, FieldsOf, ImportRules, Importer} from './importer';
 import {judgeEntries} from './judging';
+import {mapInChunks} from './map-in-chunks';
 import {fleetDrivers, rememberedMatches} from './memory';
-import {mapInTurns} from './pacing';
 
 // The casts here hold because every field of an entry has passed the rule of its column.
 
@@ -42,7 +42,7 @@ export function defineDriverImporter<C extends Columns, Write>(
         ...matches,
       ]);
 
-      const matched = await mapInTurns(entries, entry => {
+      const matched = await mapInChunks(entries, entry => {
         const named = entry.fields as Mention;
         return (rules.sharedRows ? sharersIn(named) : [named]).map((mention): Entry => {
           const found: Entry = {...match(mention), ...entry, fields: {...named, ...mention}};

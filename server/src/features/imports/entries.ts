@@ -1,8 +1,9 @@
 import type {DateOrder, OfferedOptions} from '@vanside/contract';
+import {memoize} from 'es-toolkit';
 import {ValidationError} from 'yup';
 import type {FileColumn} from './cells';
 import type {Column, Columns, Entry} from './importer';
-import {mapInTurns, onceEach} from './pacing';
+import {mapInChunks} from './map-in-chunks';
 import {RowProblem, orProblem} from './problems';
 import type {Table} from './tables';
 import {quoted} from './text';
@@ -39,7 +40,7 @@ function sentValue(column: Column, sent: unknown): unknown {
 
 export function batchEntries(items: unknown[], columns: Columns): Promise<Entry[]> {
   const batchColumns = columnsIn('batch', columns);
-  return mapInTurns(items, (item, index) => {
+  return mapInChunks(items, (item, index) => {
     if (typeof item !== 'object' || item === null || Array.isArray(item)) {
       return {row: index + 1, fields: {}, problem: 'A row must be a JSON object.'};
     }
@@ -53,9 +54,9 @@ export function batchEntries(items: unknown[], columns: Columns): Promise<Entry[
   });
 }
 
-function cellValues(column: Column, fileColumn: FileColumn) {
+function createCellParser(column: Column, fileColumn: FileColumn) {
   const read = column.read?.(fileColumn) ?? String;
-  return onceEach(text =>
+  return memoize((text: string) =>
     orProblem(() => {
       if (text.length > CELL_CHARS) throw new RowProblem(`${column.label} is too long.`);
       const value = UNKNOWN.test(text) ? undefined : read(text);
@@ -76,7 +77,7 @@ export async function fileEntries(table: Table, columns: Columns, {dateOrder, ..
     .filter(([field]) => field in table.headerOf)
     .map(([field, column]) => ({
       field,
-      valueOf: cellValues(column, {
+      parseCell: createCellParser(column, {
         ...fleet,
         label: column.label,
         texts: table.rows.map(({cells}) => cells[field] ?? ''),
@@ -89,10 +90,10 @@ export async function fileEntries(table: Table, columns: Columns, {dateOrder, ..
       }),
     }));
 
-  const entries = await mapInTurns(table.rows, ({row, cells, isShifted}) => {
+  const entries = await mapInChunks(table.rows, ({row, cells, isShifted}) => {
     const entry = entryOf(
       row,
-      readers.map(({field, valueOf}) => [field, valueOf(cells[field] ?? '')]),
+      readers.map(({field, parseCell}) => [field, parseCell(cells[field] ?? '')]),
     );
     if (!isShifted) return entry;
     const problem = `This row has more cells than there are columns. Put quotation marks round any value that holds “${table.separator}”.`;

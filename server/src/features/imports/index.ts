@@ -1,7 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import type {Importer} from './importer';
 import {deleteExpiredImportsJob} from './jobs';
-import {handlersFor} from './routes';
+import {createHandlers} from './routes';
 
 export {applyBatch, lockImports} from './applying';
 export {cell, dateInName, weekInName} from './cells';
@@ -9,11 +9,10 @@ export {defineDriverImporter, defineImporter} from './define';
 export {deleteImportedPersonData} from './person-data';
 export {listRecords} from './history';
 export type {Columns, DriverFieldsOf, FieldsOf, ImportContext, Verdict} from './importer';
-export {onceEach} from './pacing';
 export {RowProblem, needed} from './problems';
 
 /** Each kind's columns and row rule live with its own feature, and are handed in. */
-export const importsOf = (importers: Importer[]): Feature => ({
-  handlers: handlersFor(importers),
+export const createImportsFeature = (importers: Importer[]): Feature => ({
+  handlers: createHandlers(importers),
   jobs: [deleteExpiredImportsJob],
 });

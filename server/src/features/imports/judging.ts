@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {ImportRow, RowCounts} from '@vanside/contract';
 import type {Entry, Judgement, Plan} from './importer';
-import {mapInTurns} from './pacing';
+import {mapInChunks} from './map-in-chunks';
 import {RowProblem, orProblem} from './problems';
 
 /** Puts each entry to the plan's row rule, and gathers what is to be written. */
@@ -14,7 +14,7 @@ export async function judgeEntries<Fields, Write>(
   const firstRows = new Map<string, ImportRow>();
   const writes: Write[] = [];
 
-  const rows = await mapInTurns(entries, (entry): ImportRow => {
+  const rows = await mapInChunks(entries, (entry): ImportRow => {
     const {row, title, matchKey, fields, driver} = entry;
     const whose = driver && {driverId: driver.id, driverExternalId: fields.driverExternalId};
     const asProblem = (problem: string): ImportRow => {

@@ -13,7 +13,7 @@ const FILE_NAME_CHARS = 200;
 const previewGone = () =>
   new Refusal(404, 'not_found', 'That preview is no longer here. Choose the file again.');
 
-export function handlersFor(importers: Importer[]) {
+export function createHandlers(importers: Importer[]) {
   const importerOf = ({kind}: {kind: ImportKind}) =>
     found(
       importers.find(importer => importer.kind === kind),

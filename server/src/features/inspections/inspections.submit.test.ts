@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, routes} from '@vanside/contract';
 import {afterEach, expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
 import {inspectionReport} from '../../../test/inspections';
 import {sql} from '../../platform/db';
@@ -104,10 +105,7 @@ test.each([
 
 test("with no van named, it takes the van of that day's route", async () => {
   const {driver, dispatcher, today} = await server.createFleet();
-  await dispatcher.call(routes.assignRoute, {
-    params: {id: driver.id, date: today()},
-    body: {routeCode: 'CX1', station: 'DWA7', shiftStart: '09:50', vanId: 'V-218'},
-  });
+  await assignRoute(dispatcher, driver, today(), {vanId: 'V-218'});
   const location = {latitude: 47.38, longitude: -122.23};
 
   const {body} = await submit(driver, inspectionReport({location}));

@@ -1,9 +1,10 @@
 import {routes} from '@vanside/contract';
 import {beforeEach, expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
 import {createLinkClient} from '../../../test/link-keys';
-import {PAYROLL_TEST_TIME, PAY_PERIOD, approveTimeOff, assignRoute} from '../../../test/payroll';
-import {decide, sendRequest} from '../../../test/requests';
+import {PAYROLL_TEST_TIME, PAY_PERIOD} from '../../../test/payroll';
+import {approveTimeOff, createCallOut, decideRequest, sendRequest} from '../../../test/requests';
 
 const server = await startTestServer();
 server.clock.set(PAYROLL_TEST_TIME);
@@ -17,8 +18,6 @@ async function getDriverEntry() {
   const {items} = await fleet.dispatcher.call(routes.getPayroll, {query: PAY_PERIOD});
   return items.find(({driverId}) => driverId === fleet.driver.id);
 }
-
-const callOut = () => sendRequest(fleet.driver, {type: 'CallOut', startDate: '2031-05-11'});
 
 const deactivateDriver = () =>
   fleet.hr.call(routes.updatePerson, {params: {id: fleet.driver.id}, body: {active: false}});
@@ -47,18 +46,18 @@ test('ignores pending and denied time off', async () => {
     sendRequest(fleet.driver, {type: 'TimeOff', startDate: date, endDate: date});
   await requestDay('2031-05-12');
   const denied = await requestDay('2031-05-13');
-  await decide(fleet.hr, denied.body.id, 'Denied', 'Peak week.');
+  await decideRequest(fleet.hr, denied.body.id, 'Denied', 'Peak week.');
   expect(await getDriverEntry()).toMatchObject({daysOff: 0, leaveHours: 0});
 });
 
 test('a call-out takes precedence over a route on the same date', async () => {
   await assignRoute(fleet.dispatcher, fleet.driver, '2031-05-11');
-  await callOut();
+  await createCallOut(fleet.driver, '2031-05-11');
   expect(await getDriverEntry()).toMatchObject({daysRouted: 0, callOuts: 1});
 });
 
 test('approved time off takes precedence over a call-out on the same date', async () => {
-  await callOut();
+  await createCallOut(fleet.driver, '2031-05-11');
   await approveTimeOff(fleet.hr, fleet.driver, '2031-05-11', '2031-05-11');
   expect(await getDriverEntry()).toMatchObject({daysOff: 1, callOuts: 0});
 });
@@ -75,8 +74,8 @@ test('a route during approved time off counts as time off and is reported as a c
 
 test('a cancelled call-out leaves the date routed', async () => {
   await assignRoute(fleet.dispatcher, fleet.driver, '2031-05-11');
-  const {body} = await callOut();
-  await fleet.driver.call(routes.cancelRequest, {params: {id: body.id}});
+  const {id} = await createCallOut(fleet.driver, '2031-05-11');
+  await fleet.driver.call(routes.cancelRequest, {params: {id}});
   expect(await getDriverEntry()).toMatchObject({daysRouted: 1, callOuts: 0});
 });
 

@@ -1,10 +1,11 @@
 import {routes} from '@vanside/contract';
 import Papa from 'papaparse';
 import {beforeEach, expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
 import {createLinkClient} from '../../../test/link-keys';
-import {PAYROLL_TEST_TIME, PAY_PERIOD, approveTimeOff, assignRoute} from '../../../test/payroll';
-import {REASON, sendRequest} from '../../../test/requests';
+import {PAYROLL_TEST_TIME, PAY_PERIOD} from '../../../test/payroll';
+import {REASON, approveTimeOff, createCallOut, sendRequest} from '../../../test/requests';
 
 const server = await startTestServer();
 server.clock.set(PAYROLL_TEST_TIME);
@@ -34,7 +35,7 @@ const configureAdp = (payrollCompanyCode = 'XK7') =>
 test('the CSV has a header and one row per driver', async () => {
   await setPayrollId('000417');
   await assignRoute(fleet.dispatcher, fleet.driver, '2031-05-12');
-  await sendRequest(fleet.driver, {type: 'CallOut', startDate: '2031-05-11'});
+  await createCallOut(fleet.driver, '2031-05-11');
 
   expect((await pullPayroll({format: 'csv'})).text.split('\r\n')).toEqual([
     'Payroll ID,Driver,Outside ID,From,To,Days routed,Days off,Call-outs,Leave hours,Dates routed,Dates off,Call-out dates',

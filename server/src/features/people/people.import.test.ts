@@ -1,8 +1,7 @@
 import {routes, type ImportPreview} from '@vanside/contract';
 import {expect, test} from 'vitest';
-import {FILE_FORMATS} from '../../../test/file-formats';
 import {startTestServer} from '../../../test/harness';
-import {importFile, joinLines, previewFile} from '../../../test/imports';
+import {FILE_FORMATS, importFile, joinLines, previewFile} from '../../../test/imports';
 import {unusedPhone} from '../../../test/people';
 
 const server = await startTestServer();

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, routes} from '@vanside/contract';
 import {beforeEach, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {REASON, decide, sendRequest} from '../../../test/requests';
+import {REASON, decideRequest, sendRequest} from '../../../test/requests';
 
 const server = await startTestServer();
 beforeEach(() => server.clock.set('2031-05-10T18:00:00Z'));
@@ -55,7 +55,7 @@ test('time off that overlaps pending or approved time off is refused, naming the
   expect(await refusalOf(timeOff(15, 18))).toBe(
     'This overlaps your pending time off for May 12 – May 15.',
   );
-  await decide(hr, first.id, 'Approved');
+  await decideRequest(hr, first.id, 'Approved');
   expect(await refusalOf(timeOff(10, 12))).toBe(
     'This overlaps your approved time off for May 12 – May 15.',
   );
@@ -66,7 +66,7 @@ test('time off that overlaps pending or approved time off is refused, naming the
 test('denied and cancelled days can be asked for again', async () => {
   const {driver, hr} = await server.createFleet();
   const ask = () => sendRequest(driver, timeOff(12, 15));
-  await decide(hr, (await ask()).body.id, 'Denied', 'Peak week.');
+  await decideRequest(hr, (await ask()).body.id, 'Denied', 'Peak week.');
   await driver.call(routes.cancelRequest, {params: {id: (await ask()).body.id}});
   expect((await ask()).status).toBe(201);
 });

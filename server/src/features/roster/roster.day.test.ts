@@ -1,17 +1,16 @@
 import {addDays, rosterStandingOf, routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
+import {assignRoute} from '../../../test/assignments';
 import {startTestServer} from '../../../test/harness';
-import {callOut, reportCrackedMirror} from '../../../test/morning';
+import {reportCrackedMirror} from '../../../test/inspections';
+import {REASON, createCallOut} from '../../../test/requests';
 
 const server = await startTestServer();
 
 async function routedDriver() {
   const fleet = await server.createFleet();
   const {dispatcher, driver} = fleet;
-  const assignment = await dispatcher.call(routes.assignRoute, {
-    params: {id: driver.id, date: fleet.today()},
-    body: {routeCode: 'CX142', station: 'DWA7', shiftStart: '09:50'},
-  });
+  const assignment = await assignRoute(dispatcher, driver, fleet.today());
   async function standing(date?: string) {
     const {people} = await dispatcher.call(routes.getRoster, {query: {date}});
     return people.filter(({id}) => id === driver.id).map(rosterStandingOf)[0];
@@ -44,10 +43,10 @@ test("it follows a driver's morning", async () => {
 
 test('a call-out shows before HR decides, without its reason, and goes if it is denied', async () => {
   const {standing, driver, dispatcher, hr, today} = await routedDriver();
-  const {id} = await callOut(driver, today());
+  const {id} = await createCallOut(driver, today());
 
   expect(await standing()).toBe('needsCover');
-  expect(JSON.stringify(await dispatcher.call(routes.getRoster))).not.toContain('fever');
+  expect(JSON.stringify(await dispatcher.call(routes.getRoster))).not.toContain(REASON);
   await hr.call(routes.decideRequest, {
     params: {id},
     body: {status: 'Denied', comment: 'Too late.'},

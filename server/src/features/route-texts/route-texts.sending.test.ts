@@ -1,7 +1,7 @@
 import {MINUTE_MS, routes, type Assignment} from '@vanside/contract';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {callOut} from '../../../test/morning';
+import {createCallOut} from '../../../test/requests';
 import {instantIn} from '../../platform/fleet-time';
 import {enqueueDueRouteTexts} from './jobs';
 
@@ -102,7 +102,7 @@ describe('no text is sent', () => {
 
   test.each<[string, (fleet: Fleet) => Promise<unknown>]>([
     ['the route is seen', ({markSeen, assignment}) => markSeen(assignment)],
-    ['the driver has called out', ({driver}) => callOut(driver, DATE)],
+    ['the driver has called out', ({driver}) => createCallOut(driver, DATE)],
     [
       'the route toggle is off',
       ({driver}) => driver.call(routes.updateMe, {body: {notifyRoute: false}}),

@@ -5,9 +5,10 @@ import {
   weekInWords,
   weekStartOf,
 } from '@vanside/contract';
+import {memoize} from 'es-toolkit';
 import {sql} from '../../platform/db';
 import {wallTimeIn} from '../../platform/fleet-time';
-import {defineDriverImporter, onceEach, type ImportContext, type Verdict} from '../imports';
+import {defineDriverImporter, type ImportContext, type Verdict} from '../imports';
 import {columns} from './import-columns';
 import {DEFAULT_SEVERITY, buildEventChange, type EventRow, type StoredEvent} from './import-rows';
 import {saveEvents, type EventChange, type EventRecord} from './save';
@@ -46,9 +47,9 @@ function getRowStatus({
 
 /** Memoizes date formatting, since a large file repeats few dates and times. */
 function createRowFormatter({caller, today}: ImportContext) {
-  const formatDate = onceEach(dateInWords);
-  const formatTime = onceEach(timeInWords);
-  const formatWeek = onceEach(date => weekInWords(weekStartOf(date), today));
+  const formatDate = memoize(dateInWords);
+  const formatTime = memoize(timeInWords);
+  const formatWeek = memoize((date: string) => weekInWords(weekStartOf(date), today));
 
   return (event: EventRecord) => {
     const {time} = wallTimeIn(caller.timezone, new Date(event.occurredAt));

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {MINUTE_MS, type NewSafetyEvent} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
-import {sql, type Db} from '../../platform/db';
-import {found, invalid} from '../../platform/errors';
+import type {Db} from '../../platform/db';
+import {invalid} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import {lockImports} from '../imports';
+import {requireDriver} from '../people';
 import {findEventByExternalId} from './queries';
 import {saveEvents, type EventRecord} from './save';
 
@@ -17,11 +18,7 @@ export async function createManualEvent(tx: Db, staff: Caller, body: NewSafetyEv
   const existing = await findEventByExternalId(tx, staff, externalId);
   if (existing) return {eventId: existing.id, isReplay: true};
 
-  const driver = await tx.first(sql`
-    select from people
-    where id = ${body.driverId} and fleet_id = ${staff.fleetId} and role = 'Driver'
-      and deleted_at is null`);
-  found(driver, 'driver');
+  await requireDriver(tx, staff, body.driverId);
   const occurredAt = new Date(body.occurredAt);
   if (occurredAt.getTime() > now.getTime() + CLOCK_TOLERANCE_MS) {
     throw invalid("That time hasn't come yet.", 'occurredAt');

@@ -1,4 +1,5 @@
 import {countOf, dateInWords, type SafetyEvent} from '@vanside/contract';
+import {groupBy} from 'es-toolkit';
 import type {Caller} from '../../platform/caller';
 import type {Db} from '../../platform/db';
 import type {Audience} from '../../platform/live';
@@ -12,31 +13,31 @@ const SAFETY_NOTICE = {kind: 'safety', subject: 'safety-event'} as const;
 
 const formatEventDate = ({date}: EventReference) => dateInWords(date, 'ddd, MMM D');
 
-/** Sends each driver one notification for all their `events`. Returns those drivers' ids. */
-export async function notifyNewEvents(tx: Db, events: EventReference[], now: Date) {
-  const groupsByDriverId = new Map<string, {event: EventReference; eventCount: number}>();
-  for (const event of events) {
-    const eventCount = (groupsByDriverId.get(event.driverId)?.eventCount ?? 0) + 1;
-    groupsByDriverId.set(event.driverId, {event, eventCount});
+function buildNewEventsText(events: EventReference[]) {
+  const [firstEvent] = events;
+  if (firstEvent && events.length === 1) {
+    return {
+      title: 'New safety event',
+      body: `From ${formatEventDate(firstEvent)}. Take a look, and tell us if it's wrong.`,
+      subjectId: firstEvent.id,
+    };
   }
+  return {
+    title: countOf(events.length, 'new safety event'),
+    body: 'Take a look, and tell us if any is wrong.',
+    subjectId: null,
+  };
+}
 
-  const notices = [...groupsByDriverId.values()].map(({event, eventCount}) => ({
+/** Sends each driver one notification for all their `events`. Returns the notified drivers' ids. */
+export function notifyNewEvents(tx: Db, events: EventReference[], now: Date) {
+  const eventsByDriverId = groupBy(events, ({driverId}) => driverId);
+  const notices = Object.entries(eventsByDriverId).map(([personId, driverEvents]) => ({
     ...SAFETY_NOTICE,
-    personId: event.driverId,
-    ...(eventCount === 1
-      ? {
-          title: 'New safety event',
-          body: `From ${formatEventDate(event)}. Take a look, and tell us if it's wrong.`,
-          subjectId: event.id,
-        }
-      : {
-          title: countOf(eventCount, 'new safety event'),
-          body: 'Take a look, and tell us if any is wrong.',
-          subjectId: null,
-        }),
+    ...buildNewEventsText(driverEvents),
+    personId,
   }));
-  await notify(tx, notices, now);
-  return [...groupsByDriverId.keys()];
+  return notify(tx, notices, now);
 }
 
 export function notifyDispute(tx: Db, driver: Caller, event: EventReference, now: Date) {

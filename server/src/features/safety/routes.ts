@@ -2,7 +2,7 @@ import {MINUTE_MS, pathOf, routes} from '@vanside/contract';
 import type {Request} from 'express';
 import type {Caller} from '../../platform/caller';
 import {found} from '../../platform/errors';
-import {handle, signedUrl} from '../../platform/http';
+import {handle, buildSignedUrl} from '../../platform/http';
 import type {Services} from '../../platform/services';
 import {applyBatch} from '../imports';
 import {uploadClip} from './clip-upload';
@@ -31,7 +31,7 @@ function signVideoUrl<Event extends {clipKey: string | null}>(
   const expiresAt = new Date(services.clock().getTime() + VIDEO_URL_LIFETIME_MS);
   return {
     ...event,
-    videoUrl: signedUrl(request, path, VIDEO_URL_LIFETIME_MS, services),
+    videoUrl: buildSignedUrl(request, path, expiresAt, services),
     videoUrlExpiresAt: expiresAt.toISOString(),
   };
 }

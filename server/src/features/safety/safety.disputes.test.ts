@@ -125,6 +125,15 @@ describe('a decision', () => {
     expect(body.score).toEqual({overall: 100, safetyEvents: 0, safetySource: 'counted'});
   });
 
+  test("is forbidden on the caller's own event after a role change", async () => {
+    const {driver, hr, event} = await createFleetWithEvent();
+    await hr.call(routes.updatePerson, {params: {id: driver.id}, body: {role: 'Dispatcher'}});
+
+    const {status} = await decideEvent(await server.signIn(driver), event, 'Dismissed');
+
+    expect(status).toBe(403);
+  });
+
   test('to uphold a dismissed event counts it again', async () => {
     const fleet = await createFleetWithEvent();
     await saveCountedScore(fleet);

@@ -74,6 +74,6 @@ export async function saveEvents(tx: Db, {fleetId}: FleetScope, changes: EventCh
   const versions = changes.flatMap(({before, after}) => (before ? [before, after] : [after]));
   const dates = versions.map(({date}) => date);
   const driverIds = new Set(versions.map(({driverId}) => driverId));
-  await recountScores(tx, dates, {fleetId, now, alreadyTold: notifiedDriverIds});
+  await recountScores(tx, dates, {fleetId, now, notifiedDriverIds});
   announceChange(tx, staffAnd(fleetId, [...driverIds]), 'safety-events');
 }

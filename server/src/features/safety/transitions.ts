@@ -5,7 +5,7 @@ import {
 } from '@vanside/contract';
 import {inScope, type Caller} from '../../platform/caller';
 import {sql, type Db} from '../../platform/db';
-import {conflict, found} from '../../platform/errors';
+import {conflict, forbidden, found} from '../../platform/errors';
 import {announceChange, only, staffAnd} from '../../platform/live';
 import {recountScores} from '../scores';
 import {markEventNotificationsRead, notifyDecision, notifyDispute} from './notifications';
@@ -74,6 +74,8 @@ export async function decideEvent(
   now: Date,
 ) {
   const event = await lockEvent(tx, staff, eventId);
+  // The caller can be `driverId` after a role change from Driver to staff.
+  if (event.driverId === staff.personId) throw forbidden("You can't decide your own safety event.");
   const isReplay = event.state === outcome && event.decisionComment === comment;
   if (isReplay) return;
 
@@ -87,7 +89,7 @@ export async function decideEvent(
   await recountScores(tx, [event.date], {
     fleetId: staff.fleetId,
     now,
-    alreadyTold: [event.driverId],
+    notifiedDriverIds: [event.driverId],
   });
   announceChange(tx, staffAnd(staff.fleetId, [event.driverId]), 'safety-events');
 }

@@ -1,5 +1,6 @@
 import {addDays, daysBetween, weekStartOf} from '@vanside/contract';
-import {onceEach, weekInName, type ImportContext} from '../imports';
+import {memoize} from 'es-toolkit';
+import {weekInName, type ImportContext} from '../imports';
 
 interface DatedRow {
   weekStart?: string;
@@ -13,14 +14,14 @@ export function createWeekResolver(
   rows: DatedRow[],
   {options, fileName = '', today}: ImportContext,
 ) {
-  const getSunday = onceEach(weekStartOf);
+  const getSunday = memoize(weekStartOf);
   const fileWeeks = new Set(rows.flatMap(({weekStart}) => (weekStart ? getSunday(weekStart) : [])));
   const latestFileWeek = [...fileWeeks].sort().at(-1);
   const selectedWeek = options.weekStart && weekStartOf(options.weekStart);
   const defaultWeek = selectedWeek ?? (latestFileWeek ? undefined : weekInName(fileName, today));
 
   const offsetDays = latestFileWeek && selectedWeek ? daysBetween(latestFileWeek, selectedWeek) : 0;
-  const shiftWeek = onceEach(date => addDays(getSunday(date), offsetDays));
+  const shiftWeek = memoize((date: string) => addDays(getSunday(date), offsetDays));
 
   return {
     latestWeek: selectedWeek ?? latestFileWeek ?? defaultWeek ?? null,

@@ -8,11 +8,11 @@ import {
   type OfferedOptions,
   type SafetySource,
 } from '@vanside/contract';
+import {memoize} from 'es-toolkit';
 import {
   RowProblem,
   defineDriverImporter,
   needed,
-  onceEach,
   type DriverFieldsOf,
   type ImportContext,
   type Verdict,
@@ -77,7 +77,7 @@ export const scoreImporter = defineDriverImporter({
     const weeksWithoutEvents = new Set<string>();
     const lacksMetricColumns =
       fileName !== undefined && ![...METRICS, 'completionDpmo'].some(context.hasColumn);
-    const formatWeek = onceEach(weekStart => weekInWords(weekStart, today));
+    const formatWeek = memoize((weekStart: string) => weekInWords(weekStart, today));
     // `rows` holds only matched rows. When it is empty, the file may still have a week column.
     const options: OfferedOptions = rows.length > 0 ? {weekStart: latestWeek} : {};
 
@@ -135,7 +135,7 @@ export const scoreImporter = defineDriverImporter({
         await confirmNoEvents(db, [...weeksWithoutEvents], {
           fleetId,
           now,
-          alreadyTold: notifiedDriverIds,
+          notifiedDriverIds,
         });
       },
     };

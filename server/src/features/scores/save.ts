@@ -7,7 +7,7 @@ export interface ScoreWriteContext {
   fleetId: string;
   now: Date;
   /** Drivers whom the same transaction has notified, so that they get one notification in all. */
-  alreadyTold?: string[];
+  notifiedDriverIds?: string[];
 }
 
 function upsertScores(tx: Db, changes: ScoreChange[], {fleetId, now}: ScoreWriteContext) {
@@ -41,7 +41,7 @@ export async function saveScores(tx: Db, changes: ScoreChange[], context: ScoreW
   const driverIds = [...new Set(changes.map(({after}) => after.driverId))];
   announceChange(tx, staffAnd(fleetId, driverIds), 'scores');
 
-  const skippedIds = new Set(context.alreadyTold);
+  const skippedIds = new Set(context.notifiedDriverIds);
   const unreportedChanges = changes.filter(({after}) => !skippedIds.has(after.driverId));
   return notifyScoreChanges(tx, unreportedChanges, now);
 }

@@ -74,7 +74,7 @@ async function attemptDelivery(delivery: DueDelivery, {db, settings, clock}: Ser
 const buildJobOrder = (fleetId: string) => ({payload: {fleetId}, queueName: `webhooks:${fleetId}`});
 
 /** Attempts one batch of a fleet's due deliveries, then schedules itself for the next due time. */
-export const deliverWebhooks: Job<{fleetId: string}> = {
+export const deliverWebhooksJob: Job<{fleetId: string}> = {
   name: 'deliver-webhooks',
   async run({fleetId}, services) {
     const {db, clock} = services;
@@ -85,12 +85,12 @@ export const deliverWebhooks: Job<{fleetId: string}> = {
     const runAt = await findNextDueTime(db, fleetId, clock());
     if (!runAt) return;
     const key = `next-webhook-batch:${fleetId}`;
-    await enqueue(db, deliverWebhooks, [{...buildJobOrder(fleetId), runAt, key}]);
+    await enqueue(db, deliverWebhooksJob, [{...buildJobOrder(fleetId), runAt, key}]);
   },
 };
 
 /** Call it in the transaction that inserts or requeues the fleet's deliveries. */
 export async function enqueueDeliveryJob(tx: Db, fleetId: string) {
-  await enqueue(tx, deliverWebhooks, [buildJobOrder(fleetId)]);
+  await enqueue(tx, deliverWebhooksJob, [buildJobOrder(fleetId)]);
   announceChange(tx, staffAnd(fleetId), 'connections');
 }

@@ -45,7 +45,7 @@ export async function resendFailedDeliveries(tx: Db, fleetId: string, webhookId:
   await requeueDeliveries(tx, fleetId, sql`webhook_id = ${webhook.id} and status = 'failed'`);
 }
 
-export const deleteExpiredDeliveries: Job<unknown> = {
+export const deleteExpiredDeliveriesJob: Job<unknown> = {
   name: 'delete-expired-webhook-deliveries',
   schedule: '20 9 * * *',
   async run(_payload, {db, clock}) {

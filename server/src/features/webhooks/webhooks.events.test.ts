@@ -7,10 +7,9 @@ import {
 import {expect, test} from 'vitest';
 import {issueWriteUp, signAs} from '../../../test/documents';
 import {startTestServer} from '../../../test/harness';
-import {inspectionReport} from '../../../test/inspections';
-import {approveTimeOff} from '../../../test/payroll';
-import {sendRequest} from '../../../test/requests';
-import {startWebhookReceiver} from '../../../test/webhook-receiver';
+import {reportCrackedMirror} from '../../../test/inspections';
+import {approveTimeOff, createCallOut} from '../../../test/requests';
+import {startWebhookReceiver} from '../../../test/webhooks';
 
 const server = await startTestServer({allowedHosts: ['127.0.0.1']});
 
@@ -18,11 +17,8 @@ type TestFleet = Awaited<ReturnType<typeof server.createFleet>>;
 
 const triggerEvent: Record<WebhookEventType, (fleet: TestFleet) => Promise<unknown>> = {
   'time_off.decided': ({hr, driver, today}) => approveTimeOff(hr, driver, today(), today()),
-  'call_out.made': ({driver, today}) => sendRequest(driver, {type: 'CallOut', startDate: today()}),
-  'inspection.failed': async ({driver}) => {
-    const tires = {note: 'Low tread.', photoKeys: [await driver.uploadPhoto()]};
-    await driver.call(routes.submitInspection, {body: inspectionReport({}, {tires})});
-  },
+  'call_out.made': ({driver, today}) => createCallOut(driver, today()),
+  'inspection.failed': ({driver}) => reportCrackedMirror(driver, 'V-218'),
   'document.signed': async ({hr, driver}) => signAs(driver, await issueWriteUp(hr, driver)),
   'person.deactivated': ({hr, driver}) =>
     hr.call(routes.updatePerson, {params: {id: driver.id}, body: {active: false}}),

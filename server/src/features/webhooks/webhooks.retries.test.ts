@@ -1,9 +1,9 @@
 import {DAY_MS, MINUTE_MS, WEBHOOK_LOG_RETENTION_DAYS, routes} from '@vanside/contract';
 import {beforeEach, expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {sendRequest} from '../../../test/requests';
-import {startWebhookReceiver} from '../../../test/webhook-receiver';
-import {deleteExpiredDeliveries} from './delivery-log';
+import {createCallOut} from '../../../test/requests';
+import {startWebhookReceiver} from '../../../test/webhooks';
+import {deleteExpiredDeliveriesJob} from './delivery-log';
 import {emitWebhooks} from './events';
 
 const server = await startTestServer({allowedHosts: ['127.0.0.1']});
@@ -16,7 +16,7 @@ beforeEach(async () => {
   fleet = await server.createFleet();
   receiver = await startWebhookReceiver(fleet.dispatcher);
   receiver.setResponseStatus(500);
-  await sendRequest(fleet.driver, {type: 'CallOut', startDate: fleet.today()});
+  await createCallOut(fleet.driver, fleet.today());
 });
 
 async function getDelivery() {
@@ -143,7 +143,7 @@ test.each([
   receiver.setResponseStatus(200);
   await server.runJobs();
   const clock = () => new Date(Date.now() + ageDays * DAY_MS);
-  await deleteExpiredDeliveries.run({}, {...server.services, clock}, {number: 1, isLast: false});
+  await deleteExpiredDeliveriesJob.run({}, {...server.services, clock}, {number: 1, isLast: false});
 
   expect(await receiver.listDeliveries()).toHaveLength(expectedCount);
 });

@@ -1,7 +1,7 @@
 import {MAX_WEBHOOKS, routes} from '@vanside/contract';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../../../test/harness';
-import {startWebhookReceiver} from '../../../test/webhook-receiver';
+import {startWebhookReceiver} from '../../../test/webhooks';
 
 const server = await startTestServer({allowedHosts: ['127.0.0.1']});
 

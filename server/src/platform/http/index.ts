@@ -1,2 +1,2 @@
 export {handle, type Handler, type UploadedFile} from './handler';
-export {signedUrl} from './signed-links';
+export {buildSignedUrl} from './signed-links';

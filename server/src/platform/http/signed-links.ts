@@ -6,14 +6,14 @@ import type {Services} from '../services';
 const sign = (secret: string, path: string, expires: string) =>
   keyedHash(secret, 'link', `${path} ${expires}`);
 
-/** A full address that opens one `signable` path, with no token, for a while. */
-export function signedUrl(
+/** An absolute URL that grants access to one `signable` path, without a token, until `expiresAt`. */
+export function buildSignedUrl(
   request: Request,
   path: string,
-  lifetimeMs: number,
-  {settings, clock}: Services,
+  expiresAt: Date,
+  {settings}: Services,
 ) {
-  const expires = String(clock().getTime() + lifetimeMs);
+  const expires = String(expiresAt.getTime());
   const query = new URLSearchParams({expires, signature: sign(settings.secret, path, expires)});
   return `${request.protocol}://${request.host}${path}?${query.toString()}`;
 }

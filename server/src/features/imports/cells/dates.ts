@@ -1,6 +1,6 @@
 import {SECOND_MS, dateInWords, type DateOrder} from '@vanside/contract';
+import {memoize} from 'es-toolkit';
 import {instantIn} from '../../../platform/fleet-time';
-import {onceEach} from '../pacing';
 import {calendarDate, clockTime, splitStamp} from './calendar';
 import {cellProblem, type CellReader, type FileColumn} from './reader';
 
@@ -15,9 +15,9 @@ function orderShownBy(texts: string[]): DateOrder | undefined {
 }
 
 /** 1/7/2027 is settled by the column's other dates, then by which reading `fits`, then by staff. */
-export function datesOf(column: FileColumn, fits: (date: string) => boolean = () => true) {
+export function createDateParser(column: FileColumn, fits: (date: string) => boolean = () => true) {
   const shownOrder = orderShownBy(column.texts);
-  return onceEach(text => {
+  return memoize((text: string) => {
     const monthFirst = calendarDate(text, shownOrder ?? 'month-first');
     const dayFirst = calendarDate(text, shownOrder ?? 'day-first');
     if (!monthFirst || !dayFirst || monthFirst === dayFirst) {
@@ -35,8 +35,8 @@ export function datesOf(column: FileColumn, fits: (date: string) => boolean = ()
 }
 
 export const date: CellReader = column => {
-  const dateOf = datesOf(column);
-  return text => dateOf(splitStamp(text).date);
+  const parseDate = createDateParser(column);
+  return text => parseDate(splitStamp(text).date);
 };
 
 export const time: CellReader = column => text => {
@@ -47,12 +47,12 @@ export const time: CellReader = column => text => {
 
 /** A date with its time, on the fleet's clocks unless it names an offset. */
 export const instant: CellReader = column => {
-  const dateOf = datesOf(column);
+  const parseDate = createDateParser(column);
   return text => {
     const {zone, ...stamp} = splitStamp(text);
     const clock = clockTime(stamp.time ?? '');
     if (!clock) throw cellProblem(column, text, "isn't a date with a time of day");
-    const wallTime = {date: dateOf(stamp.date), time: clock.time};
+    const wallTime = {date: parseDate(stamp.date), time: clock.time};
     const minuteMs = zone
       ? Date.parse(`${wallTime.date}T${wallTime.time}${zone.replace(/^[a-z]+$/i, 'Z')}`)
       : instantIn(column.timezone, wallTime).getTime();

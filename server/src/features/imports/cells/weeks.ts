@@ -1,6 +1,6 @@
 import {addDays, weekStartOf} from '@vanside/contract';
 import {splitStamp} from './calendar';
-import {datesOf} from './dates';
+import {createDateParser} from './dates';
 import {cellProblem, type CellReader} from './reader';
 
 const YEAR_THEN_WEEK = /^(?<year>20\d\d)[-_/ ]*(?:w(?:ee)?k?)?[-_. ]*(?<week>\d\d?)$/i;
@@ -26,11 +26,13 @@ function numberedWeek(text: string, today: string): string | undefined {
 
 /** A week's number gives its Sunday. A date is given as it stands. */
 export const week: CellReader = column => {
-  const dateOf = datesOf(column, date => weekStartOf(date) === date);
+  const parseDate = createDateParser(column, date => weekStartOf(date) === date);
   return text => {
     const isNumbered = YEAR_THEN_WEEK.test(text) || WEEK_THEN_YEAR.test(text);
     const [firstDay = text] = text.split(/ (?:[-–]|to) /);
-    const day = isNumbered ? numberedWeek(text, column.today) : dateOf(splitStamp(firstDay).date);
+    const day = isNumbered
+      ? numberedWeek(text, column.today)
+      : parseDate(splitStamp(firstDay).date);
     if (!day) throw cellProblem(column, text, "isn't a week of the year");
     return day;
   };
