@@ -32,6 +32,9 @@ const zones = [
   },
 ];
 
+const unsafeClass =
+  /(^|\s)(animate|cursor|divide|fixed|grid|hover|ring|rotate|scale|shadow|space|sticky|transition|translate|truncate)\b/;
+
 export default defineConfig(
   globalIgnores(['**/dist', '.cache', 'android', 'ios', 'test-results']),
   js.configs.recommended,
@@ -97,9 +100,38 @@ export default defineConfig(
           ],
         },
       ],
+    },
+  },
+  {
+    // Code that works in the browser preview and fails on a phone.
+    files: ['{src,contract/src}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
       'no-restricted-properties': [
         'error',
         {property: 'tz', message: "dayjs's .tz() is wrong on Hermes. Use the fleet's clock."},
+        {property: 'toSorted', message: 'Not in every Hermes release. Use [...array].sort().'},
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes implements no other Intl constructor.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXText[value=/\\S/]',
+          message: 'React Native renders a string only inside <Text>.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+          message: 'iOS has no trait for role="slider". Use accessibilityRole="adjustable".',
+        },
+        {
+          selector: `JSXAttribute[name.name="className"] :matches(Literal[value=${unsafeClass}], TemplateElement[value.raw=${unsafeClass}])`,
+          message:
+            'On a phone, NativeWind ignores this class or remounts the view when it is added.',
+        },
       ],
     },
   },

@@ -8,7 +8,7 @@ import {Keyboard, TextInput, View, type TextInputProps} from 'react-native';
 import {FieldError} from '@/components/ui/field';
 import {IconButton} from '@/components/ui/icon-button';
 import {Text} from '@/components/ui/text';
-import {usePalette, useTheme, useTypeSize} from '@/components/ui/theme';
+import {useMaxFontSizeMultiplier, usePalette, useTheme, useTypeSize} from '@/components/ui/theme';
 import {PhotoButton, PhotoCamera} from '@/entities/photo';
 import type {ComposerState} from '../model/useComposer';
 
@@ -26,6 +26,7 @@ function MessageInput(props: Pick<TextInputProps, 'placeholder' | 'value' | 'onC
       placeholderTextColor={palette.muted}
       cursorColor={palette.action}
       keyboardAppearance={useTheme().scheme}
+      maxFontSizeMultiplier={useMaxFontSizeMultiplier('body')}
       className="min-w-0 flex-1 rounded-[24px] border border-line px-4 focus:border-action"
       style={{
         ...typeSize,

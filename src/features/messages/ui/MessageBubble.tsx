@@ -1,5 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Icon} from '@/components/ui/icon';
 import {ProgressBar} from '@/components/ui/progress-bar';
 import {Text} from '@/components/ui/text';
@@ -9,7 +9,7 @@ import {PhotoButton} from '@/entities/photo';
 import {useDevice} from '@/shared/device';
 import type {Bubble} from '../model/timeline';
 import {BubbleCaption} from './BubbleCaption';
-import {LinkedText} from './LinkedText';
+import {MessageBody} from './MessageBody';
 
 const OUTGOING_STYLE = {
   row: 'items-end pl-16 pr-5',
@@ -26,8 +26,6 @@ const INCOMING_STYLE = {
   textTone: 'ink',
   accentTone: 'action',
 } as const;
-
-const ACCESSIBILITY_ACTIONS = [{name: 'longpress', label: 'Copy'}];
 
 interface MessageBubbleProps {
   bubble: Bubble;
@@ -71,11 +69,12 @@ export function MessageBubble({bubble, isHighlighted}: MessageBubbleProps) {
           </View>
         )}
         {!!body && (
-          <Pressable
-            onLongPress={copyBody}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={copyBody}
-            className={`gap-1 px-3.5 pb-2.5 active:opacity-60 ${photo ? 'pt-1' : 'pt-2.5'}`}>
+          <MessageBody
+            body={body}
+            tone={style.textTone}
+            linkTone={style.accentTone}
+            onCopy={copyBody}
+            className={`px-3.5 pb-2.5 ${photo ? 'pt-1' : 'pt-2.5'}`}>
             {!!message?.announcementId && (
               <View className="flex-row items-center gap-1.5">
                 <Icon as={Megaphone} size={14} tone={style.accentTone} />
@@ -84,13 +83,7 @@ export function MessageBubble({bubble, isHighlighted}: MessageBubbleProps) {
                 </Text>
               </View>
             )}
-            <LinkedText
-              text={body}
-              tone={style.textTone}
-              linkTone={style.accentTone}
-              onLongPress={copyBody}
-            />
-          </Pressable>
+          </MessageBody>
         )}
       </View>
       {isLastInGroup && <BubbleCaption bubble={bubble} />}
