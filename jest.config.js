@@ -8,8 +8,10 @@ const shippedAsSource = [
   '@shopify/flash-list',
   'lucide-react-native',
   'nativewind',
+  'p-limit',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 const ios = {

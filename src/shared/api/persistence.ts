@@ -5,10 +5,10 @@ import {
   type PersistedClient,
   type Persister,
 } from '@tanstack/react-query-persist-client';
+import pLimit from 'p-limit';
 import type {KeyValueStorage} from '@/shared/device';
 import type {Timer} from '@/shared/lib/backoff';
 import {clearStorage, scopeStorage, storedValues} from '@/shared/lib/storage';
-import {createTurns} from '@/shared/lib/turns';
 import {CACHE_LIFE_MS} from './reads';
 
 const FORMAT = 1;
@@ -96,13 +96,13 @@ export async function persistCache(
   appVersion: string,
 ): Promise<() => Promise<void>> {
   const options = {queryClient, persister: rowPersister(storage), buster: appVersion};
-  const inTurn = createTurns();
+  const runExclusively = pLimit(1);
   let timer: Timer | undefined;
 
   function save() {
     clearTimeout(timer);
     timer = undefined;
-    return inTurn(() =>
+    return runExclusively(() =>
       persistQueryClientSave({
         ...options,
         dehydrateOptions: {

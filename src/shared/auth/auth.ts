@@ -1,11 +1,11 @@
 import {routes} from '@vanside/contract';
+import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
 import {hasStatus, isTemporary, messageOf} from '@/shared/api/ApiError';
 import {createApi} from '@/shared/api/client';
 import {createTransport} from '@/shared/api/transport';
 import type {Notifier, Tokens} from '@/shared/device';
 import {storedValues} from '@/shared/lib/storage';
-import {createTurns} from '@/shared/lib/turns';
 import {belongingsOf, type Belongings} from './belongings';
 import {factsOf, storedFacts} from './profile';
 import {openSession, type Session, type SessionDevice, type SessionSettings} from './session';
@@ -34,7 +34,7 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
   const notes = storedValues<TokenNote>(device.storage, FORMAT);
   const store = createStore<AuthState>(() => ({status: 'starting'}));
   const become = (state: AuthState) => store.setState(state, true);
-  const inTurn = createTurns();
+  const runExclusively = pLimit(1);
   let current: {session: Session; belongings: Belongings} | undefined;
 
   /** Takes up whatever the vault and its note say. */
@@ -48,7 +48,7 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
     if (!facts) return identify(tokens).then(restore);
 
     const onEnded = () =>
-      void inTurn(async () => {
+      void runExclusively(async () => {
         if (current?.session === session) await end('expired');
       });
     const session: Session = await openSession({
@@ -105,7 +105,7 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
     await notes.remove(KEY);
   }
 
-  const revokeIfPossible = () => inTurn(revokeAbandoned).catch(() => {});
+  const revokeIfPossible = () => runExclusively(revokeAbandoned).catch(() => {});
 
   /** An expired sign-in's refresh token gives this phone an allowance of tries of its own. */
   async function claimFor(phone: string) {
@@ -118,7 +118,7 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
 
     /** For a start, the foreground or a network's return: does whatever has been waiting. */
     async resume() {
-      await inTurn(async () => {
+      await runExclusively(async () => {
         const {status} = store.getState();
         if (status === 'starting' || status === 'stalled') await restoreOrStall();
         else current?.session.wake();
@@ -127,14 +127,14 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
     },
 
     /** Stops all work and leaves the sign-in as it is, as closing the app does. */
-    suspend: () => inTurn(() => closeSession({status: 'starting'})),
+    suspend: () => runExclusively(() => closeSession({status: 'starting'})),
 
     async requestPin(phone: string) {
       return transport(routes.requestPin, {body: await claimFor(phone)});
     },
 
     signIn: (phone: string, pin: string) =>
-      inTurn(async () => {
+      runExclusively(async () => {
         // The vault holds one pair, so this is the last chance to end the previous sign-in.
         await revokeAbandoned();
         const body = {...(await claimFor(phone)), pin};
@@ -145,13 +145,13 @@ export function createAuth(device: AuthDevice, settings: SessionSettings) {
       }),
 
     async signOut() {
-      await inTurn(() => end());
+      await runExclusively(() => end());
       void revokeIfPossible();
     },
 
     /** After an account is deleted: signs out, and removes its unsent work and drafts too. */
     async wipe(personId: string) {
-      await inTurn(() => end('deleted').then(belongingsOf(device, personId).removeAll));
+      await runExclusively(() => end('deleted').then(belongingsOf(device, personId).removeAll));
       void revokeIfPossible();
     },
   };

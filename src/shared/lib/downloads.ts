@@ -1,7 +1,7 @@
 import {MEGABYTE} from '@vanside/contract';
+import pLimit from 'p-limit';
 import type {FileStore} from '@/shared/device';
 import {readAsDataUri} from '@/shared/device/data-uri';
-import {createTurns} from './turns';
 
 const MOST_BYTES = 50 * MEGABYTE;
 
@@ -11,7 +11,7 @@ const MOST_BYTES = 50 * MEGABYTE;
  */
 export function downloadsOf(store: FileStore, personId: string, mostBytes = MOST_BYTES) {
   const prefix = `download-${personId}`;
-  const inTurn = createTurns();
+  const runExclusively = pLimit(1);
   let copies: ReturnType<typeof copyNamed>[] | undefined;
   let isRemoved = false;
 
@@ -34,7 +34,7 @@ export function downloadsOf(store: FileStore, personId: string, mostBytes = MOST
   }
 
   async function find(id: string) {
-    const copy = (await inTurn(newestFirst)).find(candidate => candidate.id === id);
+    const copy = (await runExclusively(newestFirst)).find(candidate => candidate.id === id);
     return copy && store.uriOf(copy.name);
   }
 
@@ -56,13 +56,15 @@ export function downloadsOf(store: FileStore, personId: string, mostBytes = MOST
       if (known) return known;
       const content = await download();
       const inMemory = await readAsDataUri(content);
-      return (await inTurn(() => keep(id, inMemory, content)).catch(() => null)) ?? inMemory;
+      return (
+        (await runExclusively(() => keep(id, inMemory, content)).catch(() => null)) ?? inMemory
+      );
     },
 
     /** A download that is still on its way is not kept either. */
     removeAll() {
       isRemoved = true;
-      return inTurn(() => shrinkTo(0));
+      return runExclusively(() => shrinkTo(0));
     },
   };
 }

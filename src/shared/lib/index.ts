@@ -3,7 +3,6 @@ export * from './ids';
 export type {KeptFile} from './personalFiles';
 export * from './phones';
 export {storedValues} from './storage';
-export * from './useDebounced';
 export * from './useFleetClock';
 export * from './useOnForeground';
 export * from './useOpenLink';

@@ -1,16 +1,16 @@
+import pLimit from 'p-limit';
 import type {KeyValueStorage} from '@/shared/device';
-import {createTurns} from './turns';
 
-/** The keys under a prefix, as a storage of their own whose writes land in the order made. */
+/** The keys of `storage` under `prefix`. Writes are applied in call order. */
 export function scopeStorage(storage: KeyValueStorage, prefix: string): KeyValueStorage {
-  const inTurn = createTurns();
-  const earlierWrites = () => inTurn(() => {});
+  const runExclusively = pLimit(1);
+  const waitForPendingWrites = () => runExclusively(() => {});
   return {
-    getItem: key => earlierWrites().then(() => storage.getItem(prefix + key)),
-    setItem: (key, value) => inTurn(() => storage.setItem(prefix + key, value)),
-    removeItem: key => inTurn(() => storage.removeItem(prefix + key)),
+    getItem: key => waitForPendingWrites().then(() => storage.getItem(prefix + key)),
+    setItem: (key, value) => runExclusively(() => storage.setItem(prefix + key, value)),
+    removeItem: key => runExclusively(() => storage.removeItem(prefix + key)),
     async getAllKeys() {
-      await earlierWrites();
+      await waitForPendingWrites();
       const keys = await storage.getAllKeys();
       return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
     },

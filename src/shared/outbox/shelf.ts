@@ -1,9 +1,9 @@
+import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '@/shared/device';
 import {newId} from '@/shared/lib/ids';
 import type {PersonalFiles} from '@/shared/lib/personalFiles';
 import {storedValues} from '@/shared/lib/storage';
-import {createTurns} from '@/shared/lib/turns';
 import type {NewItem, OutboxItem} from './items';
 
 const FORMAT = 1;
@@ -22,7 +22,7 @@ export type Shelf = Awaited<ReturnType<typeof openShelf>>;
 /** The queued items, oldest first. Each change is stored before it shows in `view`. */
 export async function openShelf({storage, files, now}: ShelfOptions) {
   const rows = storedValues<Row>(storage, FORMAT);
-  const inTurn = createTurns();
+  const runExclusively = pLimit(1);
   const write = ({progress, ...row}: Row) => rows.write(row.clientId, row);
 
   async function handOver(clientId: string, successors: OutboxItem[]) {
@@ -75,7 +75,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
     show,
 
     add: (work: NewItem) =>
-      inTurn(async () => {
+      runExclusively(async () => {
         if (work.clientId && find(work.clientId)) return;
         const item = await build(work);
         await write(item);
@@ -83,7 +83,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
       }),
 
     change: (clientId: string, change: Partial<OutboxItem>) =>
-      inTurn(async () => {
+      runExclusively(async () => {
         const item = find(clientId);
         if (!item || isClosed) return;
         await write({...item, ...change});
@@ -91,7 +91,7 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
       }),
 
     remove: (clientId: string, replacements: NewItem[] = []) =>
-      inTurn(async () => {
+      runExclusively(async () => {
         const item = find(clientId);
         if (!item || isClosed) return;
         const successors = await Promise.all(replacements.map(build));
@@ -104,6 +104,6 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
       }),
 
     /** A late answer must not write back a row that the next session has removed. */
-    close: () => inTurn(() => void (isClosed = true)),
+    close: () => runExclusively(() => void (isClosed = true)),
   };
 }

@@ -1,13 +1,14 @@
 import {countOf, deskOf, routes, type Thread} from '@vanside/contract';
 import {useState} from 'react';
+import {useDebounce} from 'use-debounce';
 import type {Choice} from '@/components/ui/chip';
 import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
-import {useDebounced} from '@/shared/lib';
 import {useNavigate} from '@/shared/navigation';
 import {QUERY_BY_FILTER, getMatchSeq, type InboxFilterName} from './inboxFilters';
 import {useThreads} from './useThreads';
 
+const SEARCH_DEBOUNCE_MS = 250;
 const HR_FILTER_OPTION = {value: 'hr', label: 'HR'} as const;
 
 export function useInbox() {
@@ -16,7 +17,7 @@ export function useInbox() {
   const [filter, setFilter] = useState<InboxFilterName>(role === 'HR' ? 'hr' : 'all');
   const [searchText, setSearchText] = useState('');
   const [isDriverPickerOpen, setIsDriverPickerOpen] = useState(false);
-  const search = useDebounced(searchText.trim()) || undefined;
+  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
   const threads = useThreads({...QUERY_BY_FILTER[filter], search});
   const counts = useRead(routes.getInboxCounts).data;
 

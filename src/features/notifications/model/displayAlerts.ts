@@ -6,11 +6,11 @@ import {
   type Me,
   type PushMessage,
 } from '@vanside/contract';
+import pLimit from 'p-limit';
 import {isThreadOnScreen} from '@/entities/message';
 import type {Session} from '@/shared/auth';
 import type {Device} from '@/shared/device';
 import {storedValues} from '@/shared/lib';
-import {createTurns} from '@/shared/lib/turns';
 import {CHANNEL_NAMES} from './channelNames';
 
 type HandledMessage = Pick<PushMessage, 'id' | 'createdAt'>;
@@ -19,7 +19,7 @@ const STORAGE_KEY = 'notifications/handled';
 const STORAGE_FORMAT = 1;
 
 // The delivery paths race, so each check-display-record sequence runs exclusively.
-const runExclusively = createTurns();
+const runExclusively = pLimit(1);
 
 const isSwitchedOff = ({kind}: PushMessage, me: Me) =>
   TOGGLED_KINDS.some(toggled => toggled === kind && !me[TOGGLE_FIELDS[toggled]]);
