@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {limits, withCommas} from '@vanside/contract';
+import {limitAsync} from 'es-toolkit';
 import type {LinkCaller} from '../../platform/caller';
-import {acquireLock, type Db} from '../../platform/db';
+import {acquireLock, type Database, type Db} from '../../platform/db';
 import {tooLarge} from '../../platform/errors';
 import {dateIn} from '../../platform/fleet-time';
 import type {Services} from '../../platform/services';
@@ -9,6 +10,17 @@ import {batchEntries} from './entries';
 import {recordImport} from './history';
 import type {Entry, ImportContext, Importer} from './importer';
 import {countRows} from './judging';
+
+const MAX_CONCURRENT_IMPORTS = 3;
+
+/**
+ * An import holds its connection while it parses a file or waits for a lock. The excess imports
+ * queue without one, so that they cannot exhaust the pool.
+ */
+export const runImportTransaction = limitAsync(
+  <Result>(db: Database, operation: (tx: Db) => Promise<Result>) => db.transaction(operation),
+  MAX_CONCURRENT_IMPORTS,
+);
 
 /** Serializes a fleet's imports of one `kind`, so that each is validated against the last. */
 export const lockImports = (tx: Db, fleetId: string, kind: Importer['kind']) =>
@@ -39,7 +51,7 @@ export async function applyBatch(
   }
   const id = randomUUID();
   const entries = await batchEntries(body.items, importer.columns);
-  const rows = await db.transaction(tx =>
+  const rows = await runImportTransaction(db, tx =>
     applyEntries(id, importer, entries, {
       db: tx,
       isApplying: true,

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {routes, type ImportKind} from '@vanside/contract';
 import {Refusal, found} from '../../platform/errors';
 import {handle} from '../../platform/http';
+import {runImportTransaction} from './applying';
 import {findRecord, listProblems, listRecords} from './history';
 import type {Importer} from './importer';
 import {applyUpload, buildPreview, revised} from './previews';
@@ -35,7 +36,7 @@ export function createHandlers(importers: Importer[]) {
     }),
 
     handle(routes.reviseImport, ({caller, params, body, now}, services) =>
-      services.db.transaction(async tx => {
+      runImportTransaction(services.db, async tx => {
         const work = {...services, db: tx, caller, now};
         const stored = await lockUpload(tx, caller.fleetId, params.id, now);
         if (!stored) throw previewGone();
@@ -46,7 +47,7 @@ export function createHandlers(importers: Importer[]) {
     ),
 
     handle(routes.applyImport, ({caller, params, now}, services) =>
-      services.db.transaction(async tx => {
+      runImportTransaction(services.db, async tx => {
         // A repeat finds the upload gone, and is answered with the record of the first.
         const upload = await lockUpload(tx, caller.fleetId, params.id, now);
         if (upload)
