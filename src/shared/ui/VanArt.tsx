@@ -50,7 +50,6 @@ export function VanArt({label, children}: VanArtProps) {
       accessible
       role="img"
       aria-label={label}
-
       style={{width: '100%', aspectRatio: width / height}}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <VanShape />

@@ -24,7 +24,6 @@ export function SwitchRow({label, hint, leading, value, onChange}: SwitchRowProp
     <ListRow
       role="switch"
       aria-checked={value}
-
       onPress={() => onChange(!value)}
       leading={leading}
       title={label}

@@ -1,6 +1,7 @@
-import {bagsInWords, routes, type BagCounts, type BagLine} from '@vanside/contract';
+import {bagsInWords, routes, type BagLine} from '@vanside/contract';
 import {pagesOptions, updateCached} from '@/shared/api';
 import type {Courier} from '@/shared/outbox';
+import {getCountsByKey} from './counts';
 
 declare module '@/shared/outbox/items' {
   interface OutboxPayloads {
@@ -10,14 +11,11 @@ declare module '@/shared/outbox/items' {
 
 export const PAST_ORDERS = {query: {limit: 10}};
 
-export const countsOf = (lines: readonly BagLine[]): BagCounts =>
-  Object.fromEntries(lines.map(({key, count}) => [key, count]));
-
 export const bagOrderCourier: Courier<'bag-order'> = {
   describe: ({payload}) => ({title: 'Bag order', summary: bagsInWords(payload.lines)}),
 
   async deliver({clientId, payload: {lines, note}}, {api, queryClient}) {
-    const body = {clientId, counts: countsOf(lines), note};
+    const body = {clientId, counts: getCountsByKey(lines), note};
     const order = await api.call(routes.createBagOrder, {body});
 
     updateCached(queryClient, pagesOptions(api, routes.listBagOrders, PAST_ORDERS), list => {

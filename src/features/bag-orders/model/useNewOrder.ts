@@ -1,7 +1,7 @@
-import {totalBags, type BagCounts, type BagLine} from '@vanside/contract';
+import type {BagCounts, BagLine} from '@vanside/contract';
 import {useToast} from '@/components/ui/toast';
 import {useDraft, useIsOnline, useSession} from '@/shared/auth';
-import {countsOf} from './courier';
+import {countBags, getCountsByKey} from './counts';
 import {useBagTypes} from './useBagTypes';
 
 const BLANK: {counts: BagCounts; note: string} = {counts: {}, note: ''};
@@ -24,14 +24,14 @@ export function useNewOrder() {
   return {
     types,
     offered,
-    total: totalBags(countsOf(lines)),
+    total: countBags(lines),
     note: draft.note,
     setNote: (note: string) => setDraft(old => ({...old, note})),
     setCount: (key: string, count: number) =>
       setDraft(old => ({...old, counts: {...old.counts, [key]: count}})),
 
     refill(pastLines: readonly BagLine[]) {
-      setDraft(old => ({...old, counts: countsOf(pastLines)}));
+      setDraft(old => ({...old, counts: getCountsByKey(pastLines)}));
       const retiredLines = pastLines.filter(line => !offered.some(({key}) => key === line.key));
       if (retiredLines.length > 0) {
         toast(`No longer offered: ${retiredLines.map(({name}) => name).join(', ')}`, {

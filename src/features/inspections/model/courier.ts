@@ -11,22 +11,15 @@ import type {ThreadAddress} from '@/entities/message';
 import {hasStatus, readOptions, updateCached} from '@/shared/api';
 import type {Courier, NewItem} from '@/shared/outbox';
 import type {DeliveryTools} from '@/shared/outbox/items';
+import {getQueuedChecklist} from './queuedChecklist';
 import {vanInWords} from './words';
-
-/** A queued report's checklist, each item with its own photos. */
-export function checklistOf({payload, photos}: QueuedInspection) {
-  return payload.items.map(({photoNames, ...entry}) => ({
-    ...entry,
-    photos: photos.filter(photo => photoNames.includes(photo.storedName)),
-  }));
-}
 
 /** A message holds one photo, so a fault's note goes with the first of its photos. */
 function faultsAsMessages(queued: QueuedInspection, thread: ThreadAddress): NewItem[] {
   const {vanId, date} = queued.payload;
   const van = vanId ? `van ${vanId}` : 'my van';
 
-  return checklistOf(queued)
+  return getQueuedChecklist(queued)
     .filter(hasFailed)
     .flatMap(({item, note, photos}) => {
       const report =
@@ -65,7 +58,7 @@ export const inspectionCourier: Courier<'inspection'> = {
 
   async deliver(queued, tools) {
     const {performedAt, odometer, vanId, location} = queued.payload;
-    const items = checklistOf(queued).map(({photos, ...entry}) => ({
+    const items = getQueuedChecklist(queued).map(({photos, ...entry}) => ({
       ...entry,
       photoKeys: photos.flatMap(photo => photo.key ?? []),
     }));

@@ -2,9 +2,9 @@ import {useEffect, useEffectEvent} from 'react';
 import type {QueuedInspection} from '@/entities/inspection';
 import {useDraft, useSession} from '@/shared/auth';
 import {useFleetClock, useNow, type KeptFile} from '@/shared/lib';
-import {checklistOf} from './courier';
 import {isDraftExpired} from './draftExpiry';
 import type {Answers} from './form';
+import {getQueuedChecklist} from './queuedChecklist';
 
 export type InspectionDraft = ReturnType<typeof useInspectionDraft>;
 
@@ -40,7 +40,7 @@ export function useInspectionDraft() {
   async function restoreFromOutbox(rejected: QueuedInspection) {
     const {vanId, odometer} = rejected.payload;
     const items = await Promise.all(
-      checklistOf(rejected).map(async entry => ({
+      getQueuedChecklist(rejected).map(async entry => ({
         ...entry,
         photos: await copyPhotos(entry.photos),
       })),

@@ -1,4 +1,4 @@
-import {bagsInWords, countOf, totalBags, type BagOrder} from '@vanside/contract';
+import {bagsInWords, countOf, type BagOrder} from '@vanside/contract';
 import {View} from 'react-native';
 import {Badge} from '@/components/ui/badge';
 import {FieldError} from '@/components/ui/field';
@@ -6,7 +6,7 @@ import {Pressable} from '@/components/ui/pressable';
 import {Text} from '@/components/ui/text';
 import type {Tone} from '@/components/ui/theme';
 import {useFleetClock} from '@/shared/lib';
-import {countsOf} from '../../model/courier';
+import {countBags} from '../../model/counts';
 import {BagArt} from '../BagArt';
 import {OrderNotes} from '../OrderNotes';
 
@@ -26,7 +26,7 @@ export function OrderRow({order, status, error, actions}: OrderRowProps) {
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong">
-            {countOf(totalBags(countsOf(order.lines)), 'bag')} · {clock.dayOf(order.createdAt)}
+            {countOf(countBags(order.lines), 'bag')} · {clock.dayOf(order.createdAt)}
           </Text>
           <Badge {...status} />
         </View>

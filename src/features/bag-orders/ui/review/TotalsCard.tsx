@@ -1,10 +1,10 @@
-import {countOf, totalBags, withCommas, type BagTotals} from '@vanside/contract';
+import {countOf, withCommas, type BagTotals} from '@vanside/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/ui/card';
 import {Text} from '@/components/ui/text';
 import {useTheme} from '@/components/ui/theme';
-import {countsOf} from '../../model/courier';
+import {countBags} from '../../model/counts';
 import {BagArt} from '../BagArt';
 
 const MIN_TILE_WIDTH = 76;
@@ -24,8 +24,7 @@ export function TotalsCard({title, totals, children}: TotalsCardProps) {
         <Text variant="overline">{title}</Text>
         {totals && (
           <Text variant="small">
-            {countOf(totalBags(countsOf(totals.lines)), 'bag')} in{' '}
-            {countOf(totals.orderCount, 'order')}
+            {countOf(countBags(totals.lines), 'bag')} in {countOf(totals.orderCount, 'order')}
           </Text>
         )}
       </View>

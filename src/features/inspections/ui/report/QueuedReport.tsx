@@ -8,7 +8,7 @@ import {useFleetClock} from '@/shared/lib';
 import {Screen} from '@/shared/ui/Screen';
 import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {useOutboxItemActions} from '@/shared/ui/useOutboxItemActions';
-import {checklistOf} from '../../model/courier';
+import {getQueuedChecklist} from '../../model/queuedChecklist';
 import {vanInWords} from '../../model/words';
 import {ReportBody} from './ReportBody';
 
@@ -46,7 +46,7 @@ export function QueuedReport({queued, actions, onEdit}: QueuedReportProps) {
         />
       )}
       {progress !== undefined && <ProgressBar label="Sending photos" value={progress} />}
-      <ReportBody odometer={payload.odometer} entries={checklistOf(queued)} />
+      <ReportBody odometer={payload.odometer} entries={getQueuedChecklist(queued)} />
     </Screen>
   );
 }
