@@ -1,16 +1,9 @@
 import {routes} from '@vanside/contract';
 import {inspectionReport} from '../server/test/inspections';
 import {expect, test, type Fleet} from './support';
+import {assignRoute} from './support/assignments';
 import {addMirrorPhoto, fillChecklist, fillFailedInspection} from './support/inspection-actions';
 import {countTaps} from './support/tap-count';
-
-async function assignVan({dispatcher, driver}: Fleet, vanId: string) {
-  const {date} = await driver.call(routes.getToday);
-  await dispatcher.call(routes.assignRoute, {
-    params: {id: driver.id, date},
-    body: {routeCode: 'CX142', station: 'DWA7', shiftStart: '09:50', vanId},
-  });
-}
 
 const listInspections = async ({driver}: Fleet) =>
   (await driver.call(routes.listInspections)).items;
@@ -30,7 +23,7 @@ test('acceptance check 5: an inspection, submitted in 9 taps, reopens read-only'
   fleet,
   openPhone,
 }) => {
-  await assignVan(fleet, 'V-218');
+  await assignRoute(fleet);
   const phone = await openPhone(fleet.driver);
 
   const tapCount = await countTaps(phone, async () => {
@@ -87,7 +80,7 @@ test('a defect appears live in Reviews, and its resolution reaches the driver', 
   fleet,
   openPhone,
 }) => {
-  await assignVan(fleet, 'V-218');
+  await assignRoute(fleet);
   const [driverPhone, staffPhone] = await Promise.all([
     openPhone(fleet.driver),
     openPhone(fleet.dispatcher),

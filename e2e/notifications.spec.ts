@@ -1,13 +1,7 @@
 import {routes} from '@vanside/contract';
 import {createCallOut} from '../server/test/requests';
-import {expect, test, type Fleet, type Phone} from './support';
-
-const ROUTE = {routeCode: 'CX142', station: 'DWA7 Kent', shiftStart: '09:50'};
-
-async function assignRoute({driver, dispatcher}: Fleet) {
-  const {date} = await driver.call(routes.getToday);
-  await dispatcher.call(routes.assignRoute, {params: {id: driver.id, date}, body: ROUTE});
-}
+import {expect, test, type Phone} from './support';
+import {ROUTE, assignRoute} from './support/assignments';
 
 async function submitAssignForm(dispatcher: Phone) {
   await dispatcher.field('Route code').fill(ROUTE.routeCode);

@@ -1,11 +1,12 @@
 import type {Phone} from '../support/phone';
+import type {TextMatcher} from '../support/screen-actions';
 import type {Scene} from './scene';
 
 /** Opens Me, then presses each button in order. */
-function navigateFromMe(...buttonNames: (string | RegExp)[]) {
+function navigateFromMe(...buttonNames: TextMatcher[]) {
   return async (phone: Phone) => {
     await phone.openTab('Me');
-    for (const name of buttonNames) await phone.button(name).first().click();
+    await phone.pressButtons(...buttonNames);
   };
 }
 

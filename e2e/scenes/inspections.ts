@@ -1,35 +1,31 @@
 import {addMirrorPhoto, fillChecklist, fillFailedInspection} from '../support/inspection-actions';
-import type {Phone} from '../support/phone';
+import type {TextMatcher} from '../support/screen-actions';
 import type {Scene} from './scene';
 
-async function tapButtons(phone: Phone, ...buttonNames: (string | RegExp)[]) {
-  for (const name of buttonNames) await phone.button(name).first().click();
-}
-
-const createFormScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+const createFormScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Driver',
-  navigate: phone => tapButtons(phone, 'Start inspection', ...buttonNames),
+  navigate: phone => phone.pressButtons('Start inspection', ...buttonNames),
 });
 
 /** Runs offline, so that a submitted inspection never changes the shared demo data. */
-const createFailedItemScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+const createFailedItemScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Driver',
   async navigate(phone) {
     await fillFailedInspection(phone);
     await phone.setAirplane(true);
     await addMirrorPhoto(phone);
-    await tapButtons(phone, ...buttonNames);
+    await phone.pressButtons(...buttonNames);
   },
 });
 
-const createReviewsScene = (name: string, ...buttonNames: (string | RegExp)[]): Scene => ({
+const createReviewsScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Dispatcher',
   async navigate(phone) {
     await phone.openTab('Reviews');
-    await tapButtons(phone, ...buttonNames);
+    await phone.pressButtons(...buttonNames);
   },
 });
 

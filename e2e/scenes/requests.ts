@@ -13,6 +13,12 @@ async function openFromApprovals(phone: Phone, buttonName: string | RegExp) {
   await phone.button(buttonName).first().click();
 }
 
+async function fillTimeOffDates(phone: Phone) {
+  await openFromRequests(phone, 'New request');
+  await selectDate(phone, 'Start date', getFleetDate(5));
+  await selectDate(phone, 'End date', getFleetDate(8));
+}
+
 export const scenes: Scene[] = [
   {
     name: 'list',
@@ -23,19 +29,13 @@ export const scenes: Scene[] = [
   {
     name: 'time-off',
     role: 'Driver',
-    async navigate(phone) {
-      await openFromRequests(phone, 'New request');
-      await selectDate(phone, 'Start date', getFleetDate(5));
-      await selectDate(phone, 'End date', getFleetDate(8));
-    },
+    navigate: fillTimeOffDates,
   },
   {
     name: 'calendar',
     role: 'Driver',
     async navigate(phone) {
-      await openFromRequests(phone, 'New request');
-      await selectDate(phone, 'Start date', getFleetDate(5));
-      await selectDate(phone, 'End date', getFleetDate(8));
+      await fillTimeOffDates(phone);
       await phone.button(/^End date:/).click();
     },
   },

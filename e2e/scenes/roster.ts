@@ -1,33 +1,27 @@
-import type {Phone} from '../support/phone';
+import type {TextMatcher} from '../support/screen-actions';
 import type {Scene} from './scene';
 
-type ButtonName = string | RegExp;
-
-async function pressButtons(phone: Phone, buttonNames: ButtonName[]) {
-  for (const buttonName of buttonNames) await phone.button(buttonName).first().click();
-}
-
-const buildRosterScene = (name: string, ...buttonNames: ButtonName[]): Scene => ({
+const buildRosterScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Dispatcher',
-  navigate: phone => pressButtons(phone, buttonNames),
+  navigate: phone => phone.pressButtons(...buttonNames),
 });
 
-const buildPersonScene = (name: string, ...buttonNames: ButtonName[]): Scene => ({
+const buildPersonScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Dispatcher',
   async navigate(phone) {
     await phone.getByPlaceholder('Name, route or van').fill('Maya');
-    await pressButtons(phone, [/^Maya Chen/, ...buttonNames]);
+    await phone.pressButtons(/^Maya Chen/, ...buttonNames);
   },
 });
 
-const buildMeScene = (name: string, ...buttonNames: ButtonName[]): Scene => ({
+const buildMeScene = (name: string, ...buttonNames: TextMatcher[]): Scene => ({
   name,
   role: 'Dispatcher',
   async navigate(phone) {
     await phone.openTab('Me');
-    await pressButtons(phone, buttonNames);
+    await phone.pressButtons(...buttonNames);
   },
 });
 

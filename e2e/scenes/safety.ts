@@ -1,21 +1,20 @@
 import type {Phone} from '../support/phone';
+import type {TextMatcher} from '../support/screen-actions';
 import type {Scene} from './scene';
 
-type ButtonName = string | RegExp;
-
-function buildDriverScene(name: string, ...buttonNames: ButtonName[]): Scene {
+function buildDriverScene(name: string, ...buttonNames: TextMatcher[]): Scene {
   async function navigate(phone: Phone) {
     await phone.openTab('Safety');
-    for (const buttonName of buttonNames) await phone.button(buttonName).first().click();
+    await phone.pressButtons(...buttonNames);
   }
   return {name, role: 'Driver', navigate};
 }
 
-function buildStaffScene(name: string, ...buttonNames: ButtonName[]): Scene {
+function buildStaffScene(name: string, ...buttonNames: TextMatcher[]): Scene {
   async function navigate(phone: Phone) {
     await phone.openTab('Reviews');
     await phone.getByRole('radio', {name: /^Safety/}).click();
-    for (const buttonName of buttonNames) await phone.button(buttonName).first().click();
+    await phone.pressButtons(...buttonNames);
   }
   return {name, role: 'Dispatcher', navigate};
 }

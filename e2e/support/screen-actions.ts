@@ -7,22 +7,29 @@ export interface TestFile {
   buffer: Buffer;
 }
 
-type Words = string | RegExp;
+export type TextMatcher = string | RegExp;
 
 /** What a person does on a phone's screen. Screens under the top one stay in the page, hidden. */
 export function screenActions(page: Page) {
   const onTop = (locator: Locator) =>
     locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
+  const getButton = (name: TextMatcher) => page.getByRole('button', {name, exact: true});
+
   return {
-    button: (name: Words) => page.getByRole('button', {name, exact: true}),
-    field: (name: Words) => page.getByRole('textbox', {name}),
-    text: (words: Words) => onTop(page.getByText(words, {exact: true})),
+    button: getButton,
+    field: (name: TextMatcher) => page.getByRole('textbox', {name}),
+    text: (text: TextMatcher) => onTop(page.getByText(text, {exact: true})),
     openTab: (name: string) =>
       page
         .getByRole('tab', {name: new RegExp(`^${name}`)})
         .last()
         .click(),
+
+    /** Presses the first button that matches each of `names`, in order. */
+    async pressButtons(...names: TextMatcher[]) {
+      for (const name of names) await getButton(name).first().click();
+    },
 
     async pickFile(opener: Locator, file: TestFile) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);

@@ -5,13 +5,11 @@ import {renderApp} from '../../../test/render-app';
 import {refusal} from '../../../test/scripted-server';
 import {answerMe, testMe} from '../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../test/test-phone';
+import {advanceTime} from '../../../test/user-actions';
 
 jest.useFakeTimers();
 
 const bagOrderMessage = buildPushMessage({kind: 'bag-order', subject: 'bag-order'});
-
-const advanceSeconds = (seconds: number) =>
-  act(() => jest.advanceTimersByTimeAsync(seconds * SECOND_MS));
 
 function createPhone() {
   const phone = createTestPhone();
@@ -22,7 +20,7 @@ function createPhone() {
 
 async function startApp(phone: TestPhone) {
   await renderApp(phone);
-  await advanceSeconds(0.5);
+  await advanceTime(0.5 * SECOND_MS);
 }
 
 describe('the PushChannel', () => {
@@ -32,7 +30,7 @@ describe('the PushChannel', () => {
     await startApp(phone);
 
     phone.server.answer(routes.updateMe, testMe());
-    await advanceSeconds(10);
+    await advanceTime(10 * SECOND_MS);
 
     const bodies = phone.server.requestsTo(routes.updateMe).map(({body}) => body);
     expect(bodies).toEqual([{pushToken: 'push-token'}, {pushToken: 'push-token'}]);
@@ -54,7 +52,7 @@ describe('the PushChannel', () => {
     await startApp(phone);
 
     phone.server.sendFrame({type: 'notification.new', data: bagOrderMessage});
-    await advanceSeconds(1);
+    await advanceTime(SECOND_MS);
 
     expect(phone.shown).toEqual([bagOrderMessage]);
   });

@@ -1,18 +1,16 @@
-import {act} from '@testing-library/react-native';
 import {ALERT_TTL_MS, SECOND_MS, routes, type Me, type PushMessage} from '@vanside/contract';
 import {holdThreadOnScreen} from '@/entities/message';
 import {buildPushMessage} from '../../../../test/notifications';
 import {renderHookInSession} from '../../../../test/render-hook-in-session';
 import {answerMe, heldBack, sessionOf, startAuth} from '../../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../../test/test-phone';
+import {advanceTime} from '../../../../test/user-actions';
 import {displayMissedAlerts} from './displayAlerts';
 import {useAlertDelivery} from './useAlertDelivery';
 
 jest.useFakeTimers();
 
 const message = buildPushMessage();
-
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
 
 function createPhone(me: Partial<Me> = {}) {
   const phone = createTestPhone();
@@ -27,7 +25,7 @@ function setUnread({server}: TestPhone, recent: PushMessage[]) {
 
 async function startApp(phone: TestPhone) {
   const app = await renderHookInSession(phone, useAlertDelivery);
-  await flushTimers();
+  await advanceTime(SECOND_MS);
   return app;
 }
 
@@ -57,7 +55,7 @@ test.each([
   await startApp(phone);
 
   deliverMessage(phone);
-  await flushTimers();
+  await advanceTime(SECOND_MS);
 
   expect(phone.shown).toEqual([message]);
 });
@@ -87,10 +85,10 @@ test('the catch-up retries a message that failed to display', async () => {
   jest.spyOn(phone.device.notifier, 'show').mockRejectedValueOnce(new Error('display failed'));
   await startApp(phone);
   deliverByPush(phone);
-  await flushTimers();
+  await advanceTime(SECOND_MS);
 
   deliverByCatchUp(phone);
-  await flushTimers();
+  await advanceTime(SECOND_MS);
 
   expect(phone.shown).toEqual([message]);
 });
@@ -113,7 +111,7 @@ describe('nothing is displayed', () => {
     await startApp(phone);
 
     deliverByAllPaths(phone);
-    await flushTimers();
+    await advanceTime(SECOND_MS);
 
     expect(phone.shown).toEqual([]);
   });
@@ -123,7 +121,7 @@ describe('nothing is displayed', () => {
     await startApp(phone);
 
     phone.receivePush({...message, createdAt: new Date(Date.now() - ALERT_TTL_MS).toISOString()});
-    await flushTimers();
+    await advanceTime(SECOND_MS);
 
     expect(phone.shown).toEqual([]);
   });
@@ -135,10 +133,10 @@ describe('nothing is displayed', () => {
 
     const releaseThread = holdThreadOnScreen('hr');
     phone.receivePush(chatMessage);
-    await flushTimers();
+    await advanceTime(SECOND_MS);
     releaseThread();
     phone.receivePush(chatMessage);
-    await flushTimers();
+    await advanceTime(SECOND_MS);
 
     expect(phone.shown).toEqual([]);
   });
@@ -150,7 +148,7 @@ describe('nothing is displayed', () => {
     await auth.signOut();
 
     deliverByPush(phone);
-    await flushTimers();
+    await advanceTime(SECOND_MS);
 
     expect(phone.shown).toEqual([]);
   });
