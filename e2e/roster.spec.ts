@@ -65,7 +65,7 @@ test('the route of a driver who calls out is handed over from Roster', async ({
   await dispatcher.button('Hand over CX142').click();
   await dispatcher.getByRole('radio', {name: 'Andre Wells'}).click();
 
-  await expect(dispatcher.button(/^Andre Wells/)).toContainText('CX142 · 9:50 AM · V-218');
+  await expect(dispatcher.button(/^Andre Wells/)).toContainText('CX142 · 9:50 AM · V\u2011218');
 });
 
 test("a day's routes are published in five taps from Roster", async ({fleet, openPhone}) => {

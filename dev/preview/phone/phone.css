@@ -13,10 +13,14 @@ body,
   scrollbar-width: none;
 }
 
-/* Matches a native multiline TextInput, which grows with its text and has no focus outline. */
+/* Matches a native TextInput, which has no focus outline and, if multiline, grows with its text. */
+input,
+textarea {
+  outline: none;
+}
+
 textarea {
   field-sizing: content;
-  outline: none;
 }
 
 /* A page cannot set env(safe-area-inset-*), so whatever measures it is given a phone's values. */

@@ -58,6 +58,7 @@ export function PhoneField<Values extends FieldValues, Output>({
             hideLabel
             label={label}
             ref={register}
+            invalid={!!error}
             inputMode="tel"
             autoComplete="off"
             value={text}

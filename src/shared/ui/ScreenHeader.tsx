@@ -17,7 +17,7 @@ export function ScreenHeader({title, subtitle, actions, onBack}: ScreenHeaderPro
   return (
     <View className="bg-brand" style={{paddingTop: Math.max(top, 12)}}>
       <View
-        className={`min-h-[58px] flex-row items-center pb-2.5 pr-2 ${onBack ? 'pl-2.5' : 'pl-5'}`}>
+        className={`min-h-[62px] flex-row items-center pb-2.5 pr-2 ${onBack ? 'pl-2.5' : 'pl-5'}`}>
         {onBack && (
           <IconButton variant="header" icon={ChevronLeft} label="Back" onPress={() => onBack()} />
         )}

@@ -1,14 +1,19 @@
 import {View} from 'react-native';
 import {Text} from '../text';
+import {useTypeSize} from '../theme';
 
-const MOST_SHOWN = 99;
+const MAX_COUNT = 99;
+const VERTICAL_PADDING = 2;
 
 export function CountBubble({count, className = ''}: {count: number; className?: string}) {
+  const {lineHeight} = useTypeSize('caption');
   if (count <= 0) return null;
   return (
-    <View className={`min-w-5 items-center rounded-full bg-highlight px-1.5 py-0.5 ${className}`}>
+    <View
+      className={`items-center rounded-full bg-highlight px-1.5 ${className}`}
+      style={{minWidth: lineHeight + 2 * VERTICAL_PADDING, paddingVertical: VERTICAL_PADDING}}>
       <Text variant="caption" weight="bold" tone="onHighlight" numberOfLines={1}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>
   );

@@ -12,6 +12,8 @@ const VERTICAL_PADDING = 12;
 export interface InputProps extends Omit<FieldProps, 'anchorRef'>, Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** Draws the error border when an enclosing `Field` displays the message. */
+  invalid?: boolean;
   /** Shows the length against this limit. Longer text is kept, for validation to refuse. */
   counter?: number;
   /** The height of a multiline input. */
@@ -28,6 +30,7 @@ export function Input({
   className,
   icon,
   trailing,
+  invalid = !!error,
   counter,
   lines = 4,
   ref,
@@ -64,7 +67,7 @@ export function Input({
       {...{label, hideLabel, hint, error, className}}
       anchorRef={anchor}
       counter={counter ? `${length} / ${withCommas(counter)}` : undefined}>
-      <View className={fieldBoxStyle({focused, invalid: !!error, class: icon && 'pl-3.5'})}>
+      <View className={fieldBoxStyle({focused, invalid, class: icon && 'pl-3.5'})}>
         {icon && <Icon as={icon} size={20} tone="muted" />}
         <TextInput
           ref={input}

@@ -1,3 +1,4 @@
+import {withCommas} from '@vanside/contract';
 import {View} from 'react-native';
 import {Card} from '../card';
 import {Pressable} from '../pressable';
@@ -6,7 +7,8 @@ import {useTheme, type Color} from '../theme';
 
 export interface Stat {
   label: string;
-  value: number | string;
+  value: number;
+  /** Ignored for a `value` of 0, which is always muted. */
   tone?: Color;
   selected?: boolean;
   onPress?: () => void;
@@ -27,8 +29,8 @@ export function StatRow({stats}: {stats: readonly Stat[]}) {
         const cell = `items-center rounded-control py-1.5 ${widthClass} ${selected ? 'bg-action-tint' : ''}`;
         const content = (
           <>
-            <Text variant="figure" tone={tone}>
-              {value}
+            <Text variant="figure" tone={value > 0 ? tone : 'muted'}>
+              {withCommas(value)}
             </Text>
             <Text variant="tag" weight="regular" className="pb-0.5 text-center">
               {label}

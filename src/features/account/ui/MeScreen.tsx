@@ -16,6 +16,9 @@ import {DisplayChoices} from './DisplayChoices';
 import {NotificationSwitches} from './NotificationSwitches';
 import {Shortcut, WorkShortcuts} from './Shortcuts';
 
+// At title size, a longer name breaks inside its words on a narrow phone.
+const MAX_TITLE_LENGTH = 24;
+
 export function MeScreen() {
   const me = useMe();
   const {appVersion} = useDevice();
@@ -27,7 +30,9 @@ export function MeScreen() {
       <Card className="flex-row items-center gap-4">
         <Avatar name={me.name} size="large" />
         <View className="flex-1">
-          <Text variant="title">{me.name}</Text>
+          <Text variant={me.name.length > MAX_TITLE_LENGTH ? 'strong' : 'title'} weight="bold">
+            {me.name}
+          </Text>
           <Text tone="muted">{phoneInWords(me.phone)}</Text>
           <Text tone="muted">{me.fleet.name}</Text>
         </View>

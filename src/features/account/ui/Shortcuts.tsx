@@ -79,7 +79,12 @@ export function WorkShortcuts({me: {role, fleet}}: {me: Me}) {
         />
       )}
       {isStaff(role) && (
-        <Shortcut icon={Settings} title="Fleet settings" onPress={() => open('FleetSettings')} />
+        <Shortcut
+          icon={Settings}
+          title="Fleet settings"
+          subtitle="Dispatch, bag types and payroll"
+          onPress={() => open('FleetSettings')}
+        />
       )}
       {isStaff(role) && (
         <Shortcut

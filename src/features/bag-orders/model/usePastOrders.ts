@@ -1,12 +1,14 @@
 import {bagsInWords, routes, type BagOrder} from '@vanside/contract';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
+import {useMarkSubjectRead} from '@/entities/notification';
 import {usePages, useWrite} from '@/shared/api';
 import {useOutboxItems} from '@/shared/outbox';
 import {useErrorToast} from '@/shared/ui/useErrorToast';
 import {PAST_ORDERS} from './courier';
 
 export function usePastOrders() {
+  useMarkSubjectRead('bag-order');
   const confirm = useConfirm();
   const showToast = useToast();
   const orders = usePages(routes.listBagOrders, PAST_ORDERS);

@@ -5,6 +5,7 @@ import {Card} from '@/components/ui/card';
 import {Icon} from '@/components/ui/icon';
 import {Text} from '@/components/ui/text';
 import {useFleetClock} from '@/shared/lib';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {NoRoute, type NoRouteProps} from './NoRoute';
 import {TodaysRoute} from './TodaysRoute';
 
@@ -16,7 +17,7 @@ function NextRoute({route, stationToday}: {route: Assignment; stationToday?: str
       <View className="flex-1 flex-row flex-wrap gap-x-2">
         <Text variant="label">{clock.day(route.date, 'ddd, MMM D')}</Text>
         <Text variant="small" className="max-w-full">
-          {formatRouteSummary(route)}
+          {preventSegmentBreaks(formatRouteSummary(route))}
           {route.station !== stationToday && ` · ${route.station}`}
         </Text>
       </View>

@@ -32,8 +32,7 @@ export const OPTION_LABELS: {[Name in OptionName]: OptionLabels<OptionValues[Nam
   dateOrder: {
     icon: CalendarCog,
     prompt: 'Say how dates are written',
-    explanation:
-      'Its dates can be read with the month or the day first. Your answer is remembered.',
+    explanation: "Do this file's dates put the month or the day first? Your answer is remembered.",
     formatValue: order => (order === 'month-first' ? 'Month first' : 'Day first'),
   },
   date: {
@@ -59,7 +58,7 @@ export const OPTION_LABELS: {[Name in OptionName]: OptionLabels<OptionValues[Nam
     icon: Clock,
     prompt: 'Set the time to report',
     explanation:
-      'This file gives departure times, and drivers report before that. Your answer is remembered.',
+      'This file gives departure times. How long before that do drivers report? Your answer is remembered.',
     formatValue: minutes => (minutes ? `Report ${minutes} min early` : 'Report at departure'),
   },
   severity: {

@@ -34,7 +34,8 @@ export function usePreviewStep(preview: ImportPreview, applyPreview: () => void)
       };
 
   return {
-    items,
+    // A missing option would repeat as the same problem on every row.
+    items: missingOption ? [] : items,
     statusFilter,
     toggleStatusFilter: (status: RowStatus) =>
       setSelectedStatus(status === statusFilter ? undefined : status),

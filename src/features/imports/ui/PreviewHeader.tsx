@@ -21,12 +21,14 @@ export function PreviewHeader({preview, state, onRevise}: PreviewHeaderProps) {
 
   return (
     <>
-      <RowCountStats
-        counts={preview.counts}
-        problemLabel="Need you"
-        selectedStatus={statusFilter}
-        onSelect={toggleStatusFilter}
-      />
+      {!missingOption && (
+        <RowCountStats
+          counts={preview.counts}
+          problemLabel="Need you"
+          selectedStatus={statusFilter}
+          onSelect={toggleStatusFilter}
+        />
+      )}
       <ChipRow wrap>
         {options.map(
           ({name, icon, valueLabel}) =>
@@ -42,9 +44,6 @@ export function PreviewHeader({preview, state, onRevise}: PreviewHeaderProps) {
         )}
         <Chip outlined icon={Columns3} label="Columns" onPress={openColumns} />
       </ChipRow>
-      {missingOption && (
-        <Banner tone="caution" icon={missingOption.icon} message={missingOption.explanation} />
-      )}
       {!missingOption && !hasValidRows(preview.counts) && (
         <Banner
           tone="caution"

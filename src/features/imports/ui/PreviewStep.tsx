@@ -4,6 +4,7 @@ import {Banner} from '@/components/ui/banner';
 import {Button} from '@/components/ui/button';
 import {IconButton} from '@/components/ui/icon-button';
 import {DriverSheet} from '@/entities/person';
+import {EmptyState} from '@/shared/ui/EmptyState';
 import {ItemList} from '@/shared/ui/ItemList';
 import {Screen} from '@/shared/ui/Screen';
 import {formatScreenTitle} from '../model/kindLabels';
@@ -20,7 +21,7 @@ const getSection = ({section}: PreviewItem) => section;
 export function PreviewStep({preview, flow}: {preview: ImportPreview; flow: ImportFlow}) {
   const {errorMessage, isPending, pickFile, revisePreview, applyPreview} = flow;
   const state = usePreviewStep(preview, applyPreview);
-  const {items, primaryAction, sheet, openSheet, closeSheet} = state;
+  const {items, missingOption, primaryAction, sheet, openSheet, closeSheet} = state;
 
   return (
     <Screen
@@ -47,7 +48,15 @@ export function PreviewStep({preview, flow}: {preview: ImportPreview; flow: Impo
         keyOf={item => item.key}
         sectionOf={getSection}
         header={<PreviewHeader preview={preview} state={state} onRevise={revisePreview} />}
-        empty={null}
+        empty={
+          missingOption && (
+            <EmptyState
+              icon={missingOption.icon}
+              title="A question first"
+              message={missingOption.explanation}
+            />
+          )
+        }
         renderItem={row => (
           <PreviewRow row={row} onMatch={matchKey => openSheet({type: 'match', matchKey, row})} />
         )}

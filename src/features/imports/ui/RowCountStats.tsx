@@ -1,4 +1,4 @@
-import {withCommas, type RowCounts, type RowStatus} from '@vanside/contract';
+import type {RowCounts, RowStatus} from '@vanside/contract';
 import {StatRow, type Stat} from '@/components/ui/stat-row';
 import type {Color} from '@/components/ui/theme';
 
@@ -17,8 +17,8 @@ export function RowCountStats({
 }: RowCountStatsProps) {
   const buildStat = (status: RowStatus, label: string, tone: Color): Stat => ({
     label,
-    value: withCommas(counts[status]),
-    tone: counts[status] > 0 ? tone : 'muted',
+    value: counts[status],
+    tone,
     selected: status === selectedStatus,
     onPress: onSelect && counts[status] > 0 ? () => onSelect(status) : undefined,
   });

@@ -1,4 +1,4 @@
-import {withCommas, type PayrollEntry} from '@vanside/contract';
+import type {PayrollEntry} from '@vanside/contract';
 import {StatRow} from '@/components/ui/stat-row';
 import {PAY_DAY_TYPES} from '../model/dayTypes';
 
@@ -6,7 +6,7 @@ export function PayDayTotals({entries}: {entries: PayrollEntry[]}) {
   const stats = PAY_DAY_TYPES.map(({datesField, totalLabel, tone}) => ({
     label: totalLabel,
     tone,
-    value: withCommas(entries.reduce((total, entry) => total + entry[datesField].length, 0)),
+    value: entries.reduce((total, entry) => total + entry[datesField].length, 0),
   }));
   return <StatRow stats={stats} />;
 }

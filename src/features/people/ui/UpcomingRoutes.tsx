@@ -10,6 +10,7 @@ import {SectionTitle} from '@/components/ui/section-title';
 import {SkeletonRows} from '@/components/ui/skeleton';
 import {AssignSheet} from '@/entities/assignment';
 import {useFleetClock} from '@/shared/lib';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useUpcomingRoutes} from '../model/useUpcomingRoutes';
 
@@ -28,7 +29,7 @@ export function UpcomingRoutes({driver}: {driver: Person}) {
                 key={assignment.id}
                 leading={<IconTile icon={Route} />}
                 title={clock.day(assignment.date, 'dddd, MMM D')}
-                subtitle={formatRouteSummary(assignment)}
+                subtitle={preventSegmentBreaks(formatRouteSummary(assignment))}
                 trailing={
                   assignment.seenAt ? (
                     <Badge tone="good" label="Seen" />

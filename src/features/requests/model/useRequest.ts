@@ -2,6 +2,7 @@ import {awaitsDecision, routes} from '@vanside/contract';
 import {useState} from 'react';
 import {useConfirm} from '@/components/ui/confirm';
 import {useToast} from '@/components/ui/toast';
+import {useMarkSubjectRead} from '@/entities/notification';
 import {applyListFallback, findCachedListItem, useRead, useWrite} from '@/shared/api';
 import {useMe, useSession} from '@/shared/auth';
 import {useErrorToast} from '@/shared/ui/useErrorToast';
@@ -21,6 +22,7 @@ export function useRequest(id: string) {
     awaitsDecision,
   );
   const request = query.data;
+  useMarkSubjectRead('request', id);
 
   const cancellation = useWrite(routes.cancelRequest, {
     action: 'Cancelling',

@@ -49,18 +49,17 @@ const INSPECTION_CHIPS: RosterGroup[] = ['inspectionDue', 'failed'];
 const COUNTED_CHIPS: RosterGroup[] = ['notSeen', ...INSPECTION_CHIPS];
 
 /** The counts and chips above the list. A later day has no inspections yet. */
-export function summaryOf(people: RosterEntry[], isToday: boolean) {
-  const countIn = (group: RosterGroup) => people.filter(rosterGroups[group]).length;
+export function buildSummary(people: RosterEntry[], isToday: boolean) {
+  const countGroup = (group: RosterGroup) => people.filter(rosterGroups[group]).length;
   return {
     stats: (isToday ? TODAY_STATS : LATER_STATS).map(group => {
       const {label, tone} = FILTERS[group];
-      const value = countIn(group);
-      return {group, label, value, tone: value > 0 ? tone : undefined};
+      return {group, label, tone, value: countGroup(group)};
     }),
     chips: CHIPS.filter(group => isToday || !INSPECTION_CHIPS.includes(group)).map(group => ({
       value: group,
       label: FILTERS[group].label,
-      count: COUNTED_CHIPS.includes(group) ? countIn(group) : 0,
+      count: COUNTED_CHIPS.includes(group) ? countGroup(group) : 0,
     })),
   };
 }

@@ -1,5 +1,6 @@
 import type {RosterEntry} from '@vanside/contract';
-import {mostPressingFirst, narrowed, summaryOf} from './filters';
+import {buildSummary, mostPressingFirst, narrowed} from './filters';
+import {getRowContent} from './rowContent';
 import {createSectionTitleGetter} from './sections';
 
 const ROUTE = {
@@ -43,7 +44,7 @@ it('puts those who need dispatch first', () => {
 });
 
 it('counts nobody who is away as routed, due or lacking a route', () => {
-  const {stats, chips} = summaryOf(PEOPLE, true);
+  const {stats, chips} = buildSummary(PEOPLE, true);
   expect(stats.map(({label, value}) => `${value} ${label}`)).toEqual([
     '4 Routed',
     '2 Inspected',
@@ -55,6 +56,14 @@ it('counts nobody who is away as routed, due or lacking a route', () => {
     '2 Inspection due',
     '1 Failed',
   ]);
+});
+
+it('shows a call-out on the row of a driver whose inspection failed', () => {
+  const entry = person('Failed', {absence: 'CallOut', inspection: {id: 'a', openDefects: 1}});
+  expect(getRowContent(entry, true)).toMatchObject({
+    subtitle: 'Called out',
+    badge: {label: '1 fail'},
+  });
 });
 
 function listSectionTitles(isToday: boolean) {

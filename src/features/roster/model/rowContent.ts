@@ -1,5 +1,6 @@
 import {countOf, formatRouteSummary, rosterStandingOf, type RosterEntry} from '@vanside/contract';
 import type {Tone} from '@/components/ui/theme';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 
 interface RowBadge {
   label: string;
@@ -25,7 +26,7 @@ function getAbsenceBadge({active, role, absence}: RosterEntry): RowBadge {
 /** The subtitle, badge and inline action of the row for `entry`. */
 export function getRowContent(entry: RosterEntry, isToday: boolean): RowContent {
   const {role, assignment, inspection} = entry;
-  const subtitle = assignment ? formatRouteSummary(assignment) : 'No route';
+  const subtitle = assignment ? preventSegmentBreaks(formatRouteSummary(assignment)) : 'No route';
 
   switch (rosterStandingOf(entry)) {
     case 'needsCover':
@@ -36,7 +37,7 @@ export function getRowContent(entry: RosterEntry, isToday: boolean): RowContent 
       };
     case 'failed':
       return {
-        subtitle,
+        subtitle: entry.absence ? getAbsenceBadge(entry).label : subtitle,
         badge: {label: countOf(inspection?.openDefects ?? 0, 'fail'), tone: 'danger'},
         action: 'openInspection',
       };

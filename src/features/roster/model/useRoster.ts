@@ -3,7 +3,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useRead} from '@/shared/api';
 import {useMe} from '@/shared/auth';
 import {useFleetClock} from '@/shared/lib';
-import {mostPressingFirst, narrowed, summaryOf} from './filters';
+import {buildSummary, mostPressingFirst, narrowed} from './filters';
 import {createSectionTitleGetter} from './sections';
 
 export type RosterSheet =
@@ -39,7 +39,7 @@ export function useRoster() {
     date,
     isToday,
     hasDrivers: people?.some(({role}) => role === 'Driver'),
-    summary: useMemo(() => people && summaryOf(people, isToday), [people, isToday]),
+    summary: useMemo(() => people && buildSummary(people, isToday), [people, isToday]),
     visibleEntries,
     getSectionTitle: useMemo(
       () => createSectionTitleGetter(visibleEntries ?? [], isToday),

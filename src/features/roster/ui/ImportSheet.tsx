@@ -8,7 +8,7 @@ import {useNavigate} from '@/shared/navigation';
 
 const FILES = [
   {kind: 'routes', icon: Route, title: 'Routes', subtitle: "A day's routes, or a load-out sheet"},
-  {kind: 'roster', icon: Users, title: 'People', subtitle: 'Names, phone numbers and IDs'},
+  {kind: 'roster', icon: Users, title: 'Roster', subtitle: 'Names, phone numbers and IDs'},
 ] as const;
 
 export function ImportSheet({onClose}: {onClose: () => void}) {

@@ -20,7 +20,7 @@ export function RosterSummary({roster}: {roster: Roster}) {
           action={{label: 'Back to today', onPress: () => showDay(today)}}
         />
       )}
-      {summary && (
+      {summary && roster.hasDrivers && (
         <>
           <StatRow
             stats={summary.stats.map(stat => ({

@@ -5,6 +5,7 @@ import {
   type SafetyEventDetail,
 } from '@vanside/contract';
 import type {FleetClock} from '@/shared/lib';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 
 /** "Tue, Dec 29 · 2:41 PM". */
 export const formatEventTime = ({date, occurredAt}: SafetyEvent, clock: FleetClock) =>
@@ -13,7 +14,7 @@ export const formatEventTime = ({date, occurredAt}: SafetyEvent, clock: FleetClo
 /** "Route CX131 · Van V-218". */
 export function formatAssignment({routeCode, vanId}: SafetyEventDetail): string {
   if (!routeCode) return 'No route on file that day';
-  return vanId ? `Route ${routeCode} · Van ${vanId}` : `Route ${routeCode}`;
+  return vanId ? preventSegmentBreaks(`Route ${routeCode} · Van ${vanId}`) : `Route ${routeCode}`;
 }
 
 export const buildMessageDraft = ({type, date}: SafetyEvent) =>

@@ -15,7 +15,7 @@ export function FleetWeekHeader({state}: {state: FleetWeekState}) {
           stats={tierCounts.map(({tier, count}) => ({
             label: tier,
             value: count,
-            tone: count > 0 ? TIER_TONES[tier] : 'muted',
+            tone: TIER_TONES[tier],
             selected: tier === tierFilter,
             onPress: () => toggleTierFilter(tier),
           }))}
