@@ -15,7 +15,7 @@ async function findOmittedDrivers(db: Db, fleetId: string, saves: AssignmentSave
   const importedKeys = new Set(saves.map(({assignment}) => getDriverDayKey(assignment)));
   const storedRoutes = await db.all<RouteOnDate & {driverId: string; name: string}>(sql`
     select driver_id, date, station, route_code, name
-    from assignments join people on people.id = driver_id
+    from assignments join people on people.id = driver_id and people.fleet_id = assignments.fleet_id
     where assignments.fleet_id = ${fleetId} and date = any(${dates}::date[])`);
   return new Map(
     storedRoutes

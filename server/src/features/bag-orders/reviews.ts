@@ -17,9 +17,11 @@ import {isOpen, orderColumns} from './queries';
 function fromOpenOrders(caller: Caller, now: Date, wave?: string) {
   return sql`
     from bag_orders bag_order
-    join people driver on driver.id = bag_order.driver_id and driver.active
+    join people driver
+      on driver.id = bag_order.driver_id and driver.fleet_id = bag_order.fleet_id and driver.active
     left join assignments route
-      on route.driver_id = driver.id and route.date = ${dateIn(caller.timezone, now)}
+      on route.driver_id = driver.id and route.fleet_id = driver.fleet_id
+      and route.date = ${dateIn(caller.timezone, now)}
     where ${inScope(caller, 'bag_order')} and ${isOpen} ${wave ? sql`and route.wave = ${wave}` : empty}`;
 }
 

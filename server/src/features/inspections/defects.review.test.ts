@@ -120,3 +120,14 @@ test('staff hear of every report at once, and other drivers only of a defect', a
   await inspect(driver, {fails: ['tires']});
   expect(await colleague.next('changed')).toEqual({topics: ['inspections']});
 });
+
+test("resolving an inspection's last defect marks the dispatcher's notification as read", async () => {
+  const {driver, dispatcher, hr} = await server.createFleet();
+  const {defects} = await inspect(driver, {fails: ['tires', 'lights']});
+  const getUnreadCount = async () => (await dispatcher.call(routes.getUnreadNotifications)).count;
+
+  await resolve(hr, defects[0]);
+  expect(await getUnreadCount()).toBe(1);
+  await resolve(hr, defects[1]);
+  expect(await getUnreadCount()).toBe(0);
+});

@@ -4,7 +4,7 @@ import {acquireLock, sql, type Db} from '../../platform/db';
 import {conflict, found} from '../../platform/errors';
 import {announceChange, wholeFleet} from '../../platform/live';
 import {emitWebhooks} from '../webhooks';
-import {notifyFailedInspection} from './notifications';
+import {markInspectionNotificationsRead, notifyFailedInspection} from './notifications';
 import {findInspection} from './queries';
 
 /** Any driver may take the van next, so the whole fleet hears of a change to its defects. */
@@ -53,7 +53,7 @@ export async function resolveDefect(
     throw conflict('already_resolved', 'This defect has already been resolved.');
   }
 
-  await tx.run(sql`
+  const inspections = await tx.all<Pick<Inspection, 'id' | 'hasOpenDefects'>>(sql`
     with resolved as (
       update defects defect
       set resolution = ${resolution}, resolution_note = ${note || null},
@@ -68,6 +68,10 @@ export async function resolveDefect(
     update inspections inspection set has_open_defects = exists(
       select from defects other
       where other.inspection_id = inspection.id and other.id <> resolved.id and other.resolved_at is null)
-    from resolved where inspection.id = resolved.inspection_id`);
+    from resolved where inspection.id = resolved.inspection_id
+    returning inspection.id, inspection.has_open_defects`);
+  for (const inspection of inspections.filter(({hasOpenDefects}) => !hasOpenDefects)) {
+    await markInspectionNotificationsRead(tx, caller.fleetId, inspection.id, now);
+  }
   return announceDefects(tx, caller, defect.inspectionId);
 }

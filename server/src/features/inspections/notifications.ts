@@ -1,7 +1,8 @@
 import {hasFailed, itemsInWords, type Inspection} from '@vanside/contract';
 import type {Caller} from '../../platform/caller';
 import type {Db} from '../../platform/db';
-import {notifyStaff, type Notice} from '../notifications';
+import {staffAnd} from '../../platform/live';
+import {markSubjectRead, notifyStaff, type Notice} from '../notifications';
 
 export function notifyFailedInspection(tx: Db, driver: Caller, inspection: Inspection, now: Date) {
   const {id, vanId, items} = inspection;
@@ -15,4 +16,8 @@ export function notifyFailedInspection(tx: Db, driver: Caller, inspection: Inspe
     aboutPersonId: driver.personId,
   };
   return notifyStaff(tx, driver.fleetId, ['Dispatcher'], notice, now);
+}
+
+export function markInspectionNotificationsRead(tx: Db, fleetId: string, id: string, now: Date) {
+  return markSubjectRead(tx, staffAnd(fleetId), {subject: 'inspection', subjectId: id}, now);
 }

@@ -15,7 +15,8 @@ import {oneMoreMessage} from './sides';
 
 const driversWithRoutes = ({fleetId, timezone}: Caller, now: Date) => sql`
   people driver
-  left join assignments route on route.driver_id = driver.id and route.date = ${dateIn(timezone, now)}
+  left join assignments route on route.driver_id = driver.id and route.fleet_id = driver.fleet_id
+    and route.date = ${dateIn(timezone, now)}
   where driver.fleet_id = ${fleetId} and driver.role = 'Driver' and driver.active`;
 
 export function listAudiences(db: Db, caller: Caller, now: Date) {

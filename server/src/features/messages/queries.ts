@@ -63,7 +63,7 @@ const selectThreads = (caller: Caller, now: Date, search?: string) => sql`
       where message.thread_id = thread.id
         and message.seq = coalesce(hit.seq, thread.last_seq)) as preview
   from threads thread
-  join people driver on driver.id = thread.driver_id
+  join people driver on driver.id = thread.driver_id and driver.fleet_id = thread.fleet_id
   left join lateral (${previewed(search)}) hit on true`;
 
 const asThread = ({recency, ...thread}: ThreadRow): Thread => thread;

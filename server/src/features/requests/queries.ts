@@ -22,7 +22,8 @@ const othersOff = sql`(
       'id', other.id, 'driverId', driver.id, 'driverName', driver.name, 'type', other.type,
       'status', other.status, 'startDate', other.start_date, 'endDate', other.end_date
     ) order by other.start_date, driver.name), '[]')
-  from hr_requests other join people driver on driver.id = other.driver_id
+  from hr_requests other
+  join people driver on driver.id = other.driver_id and driver.fleet_id = request.fleet_id
   where request.urgency > 0 and other.fleet_id = request.fleet_id
     and other.driver_id <> request.driver_id and driver.active
     and other.status <> 'Denied' and other.cancelled_at is null

@@ -6,6 +6,8 @@ import type {Services} from '../../platform/services';
 import {sendDelivery, type AttemptResult, type OutgoingDelivery} from './sender';
 
 const MAX_CONCURRENT_DELIVERIES = 20;
+// No batch starts after this long, so that a slow receiver cannot delay a shutdown.
+const JOB_TIME_BUDGET_MS = 5 * SECOND_MS;
 
 // The delay after each failed attempt. The sum is just over 24 hours.
 const RETRY_DELAYS_MS = [
@@ -73,14 +75,18 @@ async function attemptDelivery(delivery: DueDelivery, {db, settings, clock}: Ser
 // occupies at most one worker.
 const buildJobOrder = (fleetId: string) => ({payload: {fleetId}, queueName: `webhooks:${fleetId}`});
 
-/** Attempts one batch of a fleet's due deliveries, then schedules itself for the next due time. */
+/** Attempts a fleet's due deliveries in batches, then schedules itself for the next due time. */
 export const deliverWebhooksJob: Job<{fleetId: string}> = {
   name: 'deliver-webhooks',
   async run({fleetId}, services) {
     const {db, clock} = services;
-    const deliveries = await listDueDeliveries(db, fleetId, clock());
-    await Promise.all(deliveries.map(delivery => attemptDelivery(delivery, services)));
-    if (deliveries.length > 0) announceChange(db, staffAnd(fleetId), 'connections');
+    const deadline = clock().getTime() + JOB_TIME_BUDGET_MS;
+    while (clock().getTime() < deadline) {
+      const deliveries = await listDueDeliveries(db, fleetId, clock());
+      if (deliveries.length === 0) break;
+      await Promise.all(deliveries.map(delivery => attemptDelivery(delivery, services)));
+      announceChange(db, staffAnd(fleetId), 'connections');
+    }
 
     const runAt = await findNextDueTime(db, fleetId, clock());
     if (!runAt) return;
