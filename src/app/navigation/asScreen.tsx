@@ -1,9 +1,11 @@
 import {useIsFocused, type ParamListBase, type RouteProp} from '@react-navigation/native';
-import {memo, type ComponentType, type ReactNode} from 'react';
+import {memo, useDeferredValue, type ComponentType, type ReactNode} from 'react';
 import {ShownContext} from '@/shared/navigation';
 
 function WhileFocused({children}: {children: ReactNode}) {
-  return <ShownContext value={useIsFocused()}>{children}</ShownContext>;
+  // Deferred, so that a tab switch is painted before both screens render again.
+  const isFocused = useDeferredValue(useIsFocused());
+  return <ShownContext value={isFocused}>{children}</ShownContext>;
 }
 
 /** Passes `route.params` to `component` as props, and provides its focus state to its queries. */
