@@ -2,16 +2,9 @@ import {routes} from '@vanside/contract';
 import {joinLines} from '../server/test/imports';
 import {unusedPhone} from '../server/test/people';
 import {createCallOut} from '../server/test/requests';
-import {expect, test, type Fleet} from './support';
-
-const ROUTE = {routeCode: 'CX142', station: 'DWA7 Kent', shiftStart: '09:50', vanId: 'V-218'};
-
-const getToday = async ({driver}: Fleet) => (await driver.call(routes.getToday)).date;
-
-async function assignRoute(fleet: Fleet) {
-  const params = {id: fleet.driver.id, date: await getToday(fleet)};
-  await fleet.dispatcher.call(routes.assignRoute, {params, body: ROUTE});
-}
+import {expect, test} from './support';
+import {assignRoute} from './support/assignments';
+import {getFleetDate} from './support/fleet-date';
 
 test('acceptance check 2: a driver whom a dispatcher added signs in and has no route', async ({
   fleet,
@@ -60,7 +53,7 @@ test('the route of a driver who calls out is handed over from Roster', async ({
   await assignRoute(fleet);
   const dispatcher = await openPhone(fleet.dispatcher);
   await expect(dispatcher.button('0 Called out')).toBeVisible();
-  await createCallOut(fleet.driver, await getToday(fleet));
+  await createCallOut(fleet.driver, getFleetDate(0));
 
   await dispatcher.button('Hand over CX142').click();
   await dispatcher.getByRole('radio', {name: 'Andre Wells'}).click();
@@ -75,7 +68,7 @@ test("a day's routes are published in five taps from Roster", async ({fleet, ope
     'CP4,Maya Torres,10:20am',
     'CP9,Andre Wells,10:40am',
   );
-  const name = `Routes_DOR2_${await getToday(fleet)}_06_45.csv`;
+  const name = `Routes_DOR2_${getFleetDate(0)}_06_45.csv`;
   const dispatcher = await openPhone(fleet.dispatcher);
 
   await dispatcher.button('Import').click();
