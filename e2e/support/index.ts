@@ -5,7 +5,6 @@ import {createPhoneOpener, type OpenPhone} from './phone';
 import {testServer, type Fleet, type TestServer} from './server';
 import type {Stack} from './stack';
 
-export type {TestFile} from './screen-actions';
 export type {Phone} from './phone';
 export type {Fleet, Person} from './server';
 export {expect};

@@ -87,4 +87,3 @@ export const scoreWeek = object({
   awaitsNoEvents: aFlag,
   drivers: listOf(driverWeek),
 });
-export type ScoreWeek = InferType<typeof scoreWeek>;

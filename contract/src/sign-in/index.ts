@@ -11,7 +11,7 @@ const tokenPair = object({accessToken: aString, refreshToken: aString});
 /** A phone that sends the refresh token of its expired sign-in gets an allowance of its own. */
 export const challengeBody = object({phone, refreshToken});
 
-export const verifyBody = challengeBody.shape({
+const verifyBody = challengeBody.shape({
   pin: textField('The code', PIN_LENGTH)
     .required(`Enter the ${PIN_LENGTH}-digit code.`)
     .matches(new RegExp(`^\\d{${PIN_LENGTH}}$`), `Enter the ${PIN_LENGTH}-digit code.`),

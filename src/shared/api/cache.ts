@@ -7,8 +7,6 @@ import {isTemporary} from './ApiError';
 // A write's answer and its announcement arrive together, and should cost one fetch.
 const GATHER_MS = 50;
 
-export type Cache = ReturnType<typeof createCache>;
-
 /** One person's query client, and the ways in which its answers are brought up to date. */
 export function createCache(connectivity: Connectivity) {
   const changedTopics = new Set<Topic>();

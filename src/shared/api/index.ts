@@ -3,7 +3,7 @@ export type {Api} from './client';
 export * from './formErrors';
 export * from './listFallback';
 export * from './offlineQueries';
-export {cachingOf, pagesOptions, readOptions, updateCached} from './reads';
+export {pagesOptions, readOptions, updateCached} from './reads';
 export * from './useFormSubmit';
 export * from './useRead';
 export * from './useWrite';

@@ -1,4 +1,4 @@
-export {createAuth, type Auth} from './auth';
+export {createAuth} from './auth';
 export * from './contexts';
 export * from './preferences';
 export type {Session} from './session';

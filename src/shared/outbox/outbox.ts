@@ -12,8 +12,6 @@ interface OutboxOptions extends ShelfOptions {
   retryDelayMs?(failureCount: number): number;
 }
 
-export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
-
 /** One person's queue of unsent work. What was stored earlier goes at the first `flush`. */
 export async function openOutbox(options: OutboxOptions) {
   const {connectivity, couriers, files, tools, retryDelayMs = backoffMs} = options;

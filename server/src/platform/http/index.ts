@@ -1,2 +1,2 @@
-export {handle, type Handler, type UploadedFile} from './handler';
+export {handle, type Handler} from './handler';
 export {buildSignedUrl} from './signed-links';

@@ -1,2 +1,2 @@
 export {announce, announceChange, hrAnd, only, staffAnd, wholeFleet, type Audience} from './events';
-export type {FrameCall, FrameHandlers} from './frames';
+export type {FrameHandlers} from './frames';

@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {palettes, typeScale, type Color} from './tokens';
 
-export {paint, radii, shadows, type Color, type Palette} from './tokens';
+export {paint, shadows, type Color} from './tokens';
 
 // WCAG's 200%. iOS alone goes to 357%, where a header and a footer would fill the screen.
 export const MAX_TEXT_SCALE = 2;
