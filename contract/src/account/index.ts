@@ -16,7 +16,7 @@ import {
 
 export const DELETE_CONFIRMATION = 'DELETE';
 
-export const meSchema = object({
+const meSchema = object({
   id: anId,
   fleetId: anId,
   name: aString,

@@ -14,7 +14,7 @@ export type WebhookEventType = (typeof WEBHOOK_EVENT_TYPES)[number];
 export const WEBHOOK_TEST_EVENT_TYPE = 'webhook.test';
 
 /** The fields specific to each event type: ids and dates, never a name or a reason. */
-export const webhookEventSchemas = {
+const webhookEventSchemas = {
   'time_off.decided': object({
     requestId: anId,
     status: oneOf(['Approved', 'Denied']),

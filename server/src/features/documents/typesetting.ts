@@ -1,4 +1,6 @@
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
+import {create as parseFont} from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -17,11 +19,16 @@ export const COLORS = {
   danger: '#B42318',
 };
 
-// PDF's built-in fonts stop at Western European letters.
-const fontFile = (weight: string) =>
-  createRequire(import.meta.url).resolve(`source-sans/TTF/SourceSans3-${weight}.ttf`);
-const REGULAR = fontFile('Regular');
-const SEMIBOLD = fontFile('Semibold');
+/**
+ * PDF's built-in fonts cover only Western European letters. Parsing a font is most of a document's
+ * CPU time, so documents share one parsed instance, which pdfkit accepts although its types do not.
+ */
+function loadFont(weight: string) {
+  const path = createRequire(import.meta.url).resolve(`source-sans/TTF/SourceSans3-${weight}.ttf`);
+  return parseFont(readFileSync(path)) as unknown as string;
+}
+const REGULAR = loadFont('Regular');
+const SEMIBOLD = loadFont('Semibold');
 
 const STYLES = {
   title: {font: SEMIBOLD, size: 26, color: COLORS.ink},
