@@ -54,7 +54,7 @@ test('an offline inspection survives restarts and arrives once with every photo'
   await addMirrorPhoto(phone);
 
   await phone.restart();
-  await phone.button('Start inspection').click();
+  await phone.button('Continue inspection').click();
   await addMirrorPhoto(phone);
   await phone.button('Submit inspection').click();
   await expect(phone.text('Saved, sends when online')).toBeVisible();

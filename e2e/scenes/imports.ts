@@ -107,6 +107,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'missing-week',
+    role: 'Dispatcher',
+    async navigate(phone) {
+      await openScoreImport(phone);
+      await pickCsvFile(phone, ['Driver,DCR', 'Maya Chen,99.8']);
+      await phone.button('Choose the week').waitFor();
+    },
+  },
+  {
     name: 'no-events',
     role: 'Dispatcher',
     async navigate(phone) {

@@ -31,6 +31,17 @@ export const scenes: Scene[] = [
   buildRosterScene('choose-day', 'Choose a day'),
   buildRosterScene('import-menu', 'Import'),
   buildRosterScene('assign-route', /^Assign a route to/),
+  {
+    name: 'van-defect-warning',
+    role: 'Dispatcher',
+    async navigate(phone) {
+      await phone.pressButtons(/^Assign a route to/, /^Shift start/, 'Set time');
+      await phone.field('Route code').fill('CX199');
+      await phone.field('Van').fill('V-209');
+      await phone.pressButtons('Assign route');
+      await phone.button('Assign anyway').waitFor();
+    },
+  },
   buildRosterScene('hand-over', /^Hand over/),
   buildPersonScene('person'),
   buildPersonScene('edit-person', 'Edit details'),

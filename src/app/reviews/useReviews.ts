@@ -6,6 +6,7 @@ import {
   type ScreenParams,
 } from '@/shared/navigation';
 import {gather} from '../features';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {formatReviewsSummary} from './summary';
 
 const supplied = gather('reviewPanels');
@@ -29,7 +30,7 @@ export function useReviews(panelName?: ReviewPanelName) {
 
   return {
     panels,
-    summary: formatReviewsSummary(usePanelCounts()),
+    summary: preventSegmentBreaks(formatReviewsSummary(usePanelCounts())),
     selectedPanel: panels.find(({value}) => value === panelName) ?? panels[0],
     selectPanel: (panel: ReviewPanelName) => navigation.setParams({panel}),
   };

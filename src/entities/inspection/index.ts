@@ -1,1 +1,2 @@
+export * from './model/draft';
 export * from './model/queued';

@@ -10,9 +10,10 @@ import {Pressable} from '@/components/ui/pressable';
 import {Text} from '@/components/ui/text';
 import {tints} from '@/components/ui/theme';
 import {SessionContext, useIsOnline, useSession} from '@/shared/auth';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {useNavigate} from '@/shared/navigation';
 
-function useStripWords() {
+function useStripState() {
   const {outbox, profile} = useSession();
   const isOnline = useIsOnline();
   const unsent = useStore(outbox.view, ({items}) => (isOnline ? 0 : items.length));
@@ -20,23 +21,23 @@ function useStripWords() {
   const updated = useStore(profile.store, ({clock, heardAt}) =>
     isOnline ? '' : clock.timeOrDayOf(heardAt),
   );
-  const words = [
+  const segments = [
     !isOnline && `Offline · updated ${updated}`,
     unsent > parked && `${unsent - parked} waiting to send`,
     parked > 0 && `${parked} couldn't be sent`,
   ];
   return {
-    words: words.filter(Boolean).join(' · '),
+    label: preventSegmentBreaks(segments.filter(Boolean).join(' · ')),
     hasWork: unsent + parked > 0,
     isAlarm: parked > 0,
   };
 }
 
 function SessionStrip() {
-  const {words, hasWork, isAlarm} = useStripWords();
+  const {label, hasWork, isAlarm} = useStripState();
   const {open} = useNavigate();
   const isOnOutbox = use(NavigationRouteContext)?.name === 'Outbox';
-  if (!words) return null;
+  if (!label) return null;
 
   const tone = isAlarm ? 'danger' : 'caution';
   const layout = `flex-row items-center gap-2 px-5 py-1.5 ${tints[tone]}`;
@@ -45,7 +46,7 @@ function SessionStrip() {
       <Icon as={isAlarm ? CircleAlert : CloudOff} size={18} tone={tone} />
       <View aria-live="polite" className="flex-1">
         <Text variant="small" tone={tone}>
-          {words}
+          {label}
         </Text>
       </View>
     </>

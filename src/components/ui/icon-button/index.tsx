@@ -52,7 +52,7 @@ export function IconButton({
       className={iconButtonStyle({variant, disabled, class: className})}
       {...props}>
       <Icon as={icon} size={24} tone={tone} />
-      <CountBubble count={count} className="absolute right-0 top-0.5" />
+      <CountBubble count={count} className="absolute bottom-[26px] left-[26px]" />
     </Pressable>
   );
 }

@@ -6,6 +6,7 @@ import {Button} from '@/components/ui/button';
 import {Card} from '@/components/ui/card';
 import {IconTile} from '@/components/ui/icon-tile';
 import {ListRow} from '@/components/ui/list-row';
+import {useStoredInspectionDraft} from '@/entities/inspection';
 import {useNavigate} from '@/shared/navigation';
 import {useInspectionStatus} from '../model/useInspectionStatus';
 
@@ -18,6 +19,7 @@ interface InspectionCardProps {
 export function InspectionCard({day, isAbsent}: InspectionCardProps) {
   const {open} = useNavigate();
   const {label, tone, detail} = useInspectionStatus(day?.inspection);
+  const {draft, isExpired} = useStoredInspectionDraft();
   const isDue = label === 'Due';
   if (isDue && isAbsent && !day?.assignment) return null;
 
@@ -40,7 +42,7 @@ export function InspectionCard({day, isAbsent}: InspectionCardProps) {
         <Button
           size="medium"
           variant={day?.assignment ? 'primary' : 'outline'}
-          label="Start inspection"
+          label={draft && !isExpired ? 'Continue inspection' : 'Start inspection'}
           onPress={() => open('Inspection')}
         />
       )}

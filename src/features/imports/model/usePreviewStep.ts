@@ -34,8 +34,8 @@ export function usePreviewStep(preview: ImportPreview, applyPreview: () => void)
       };
 
   return {
-    // A missing option would repeat as the same problem on every row.
-    items: missingOption ? [] : items,
+    // A missing option repeats as one problem on every row. Only dateOrder's quotes the row's cell.
+    items: missingOption && missingOption.name !== 'dateOrder' ? [] : items,
     statusFilter,
     toggleStatusFilter: (status: RowStatus) =>
       setSelectedStatus(status === statusFilter ? undefined : status),

@@ -44,6 +44,9 @@ export function PreviewHeader({preview, state, onRevise}: PreviewHeaderProps) {
         )}
         <Chip outlined icon={Columns3} label="Columns" onPress={openColumns} />
       </ChipRow>
+      {missingOption && state.items.length > 0 && (
+        <Banner tone="caution" icon={missingOption.icon} message={missingOption.explanation} />
+      )}
       {!missingOption && !hasValidRows(preview.counts) && (
         <Banner
           tone="caution"

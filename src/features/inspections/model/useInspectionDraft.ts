@@ -1,8 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {QueuedInspection} from '@/entities/inspection';
-import {useDraft, useSession} from '@/shared/auth';
-import {useFleetClock, useNow, type KeptFile} from '@/shared/lib';
-import {isDraftExpired} from './draftExpiry';
+import {useStoredInspectionDraft, type QueuedInspection} from '@/entities/inspection';
+import {useSession} from '@/shared/auth';
+import {useFleetClock, type KeptFile} from '@/shared/lib';
 import type {Answers} from './form';
 import {getQueuedChecklist} from './queuedChecklist';
 
@@ -12,12 +11,7 @@ export type InspectionDraft = ReturnType<typeof useInspectionDraft>;
 export function useInspectionDraft() {
   const {files, outbox} = useSession();
   const clock = useFleetClock();
-  // Updated while mounted, so that a form left open overnight expires too.
-  const now = useNow();
-  const {draft, setDraft, clearDraft, isLoaded} = useDraft<{
-    answers: Answers;
-    savedAt: number;
-  } | null>('inspection', null);
+  const {draft, setDraft, clearDraft, isLoaded, isExpired} = useStoredInspectionDraft<Answers>();
 
   const save = (answers: Answers) => setDraft({answers, savedAt: clock.now()});
 
@@ -49,7 +43,6 @@ export function useInspectionDraft() {
     await outbox.discard(rejected.clientId);
   }
 
-  const isExpired = !!draft && isDraftExpired(draft.savedAt, now, clock);
   const clearExpiredDraft = useEffectEvent(clear);
   useEffect(() => {
     if (isExpired) clearExpiredDraft();

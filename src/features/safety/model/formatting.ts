@@ -9,7 +9,7 @@ import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 
 /** "Tue, Dec 29 · 2:41 PM". */
 export const formatEventTime = ({date, occurredAt}: SafetyEvent, clock: FleetClock) =>
-  `${clock.day(date, 'ddd, MMM D')} · ${clock.timeOf(occurredAt)}`;
+  preventSegmentBreaks(`${clock.day(date, 'ddd, MMM D')} · ${clock.timeOf(occurredAt)}`);
 
 /** "Route CX131 · Van V-218". */
 export function formatAssignment({routeCode, vanId}: SafetyEventDetail): string {
