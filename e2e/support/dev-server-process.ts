@@ -19,10 +19,12 @@ export function spawnDevServer(port: number, environment: Record<string, string>
     env: {...process.env, ...environment, PORT: String(port)},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  child.stdout.pipe(process.stdout, {end: false});
   const exited = once(child, 'exit');
   const ready = new Promise<void>((resolve, reject) => {
-    child.stdout.on('data', (output: Buffer) => output.includes(url) && resolve());
+    child.stdout.on('data', (output: Buffer) => {
+      if (output.includes(url)) resolve();
+      else process.stdout.write(output);
+    });
     child.once('exit', code => reject(new Error(`The dev server exited with code ${code}.`)));
   });
 
