@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
   },
   {name: 'inbox-hr', role: 'HR', navigate: phone => phone.openTab('Inbox')},
   {name: 'search', role: 'Dispatcher', navigate: searchInbox},
-  {name: 'search-match', role: 'HR', navigate: openSearchMatch},
+  {name: 'search-match', role: 'Dispatcher', navigate: openSearchMatch},
   {
     name: 'staff-thread',
     role: 'Dispatcher',

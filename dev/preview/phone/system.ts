@@ -42,7 +42,7 @@ export function openSystem(phoneName: string): PhoneSystem {
         tokens: null,
         airplane: false,
         inBackground: false,
-        permissions: {camera: 'askable', location: 'askable', notifications: 'askable'},
+        permissions: {camera: 'askable', location: 'askable', notifications: 'granted'},
         notifications: [],
         tapped: null,
         pushToken: crypto.randomUUID(),

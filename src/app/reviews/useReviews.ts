@@ -1,4 +1,5 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {
   REVIEW_PANELS,
   type ReviewPanel,
@@ -6,7 +7,6 @@ import {
   type ScreenParams,
 } from '@/shared/navigation';
 import {gather} from '../features';
-import {preventSegmentBreaks} from '@/shared/lib/lineBreaks';
 import {formatReviewsSummary} from './summary';
 
 const supplied = gather('reviewPanels');
