@@ -5,7 +5,7 @@ import {renderApp} from '../../../../test/render-app';
 import {refusal} from '../../../../test/scripted-server';
 import {answerMe} from '../../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../../test/test-phone';
-import {fillField, pressText, setOnline} from '../../../../test/user-actions';
+import {fillField, pressLabel, pressText, setOnline} from '../../../../test/user-actions';
 
 const REASON = 'I have a fever.';
 
@@ -60,6 +60,15 @@ it('retries with the same reason and clientId after a lost response and a restar
   const [firstBody, secondBody] = getSubmittedBodies();
   expect(firstBody).toMatchObject({reason: REASON, clientId: expect.any(String)});
   expect(secondBody).toEqual(firstBody);
+});
+
+it('restores the reason when the form is reopened', async () => {
+  await fillCallOutForm();
+  await pressLabel('Back');
+
+  await pressText('Call out');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(REASON);
 });
 
 it('uses a new clientId once the reason is edited', async () => {
