@@ -9,7 +9,11 @@ import {Text} from '../text';
 
 export const fieldBoxStyle = tva({
   base: 'min-h-[50px] flex-row items-center gap-2.5 rounded-control border border-line bg-card',
-  variants: {focused: {true: 'border-action'}, invalid: {true: 'border-danger'}},
+  variants: {
+    focused: {true: 'border-action'},
+    invalid: {true: 'border-danger'},
+    readOnly: {true: 'bg-page'},
+  },
 });
 
 export function FieldError({message}: {message?: string | null}) {

@@ -61,13 +61,14 @@ export function Input({
     return () => listener.remove();
   }, [focused]);
 
+  const readOnly = props.editable === false;
   const length = withCommas(props.value?.length ?? 0);
   return (
     <Field
       {...{label, hideLabel, hint, error, className}}
       anchorRef={anchor}
       counter={counter ? `${length} / ${withCommas(counter)}` : undefined}>
-      <View className={fieldBoxStyle({focused, invalid, class: icon && 'pl-3.5'})}>
+      <View className={fieldBoxStyle({focused, invalid, readOnly, class: icon && 'pl-3.5'})}>
         {icon && <Icon as={icon} size={20} tone="muted" />}
         <TextInput
           ref={input}
@@ -88,7 +89,11 @@ export function Input({
           }}
           className={`min-w-0 flex-1 self-stretch web:outline-none ${icon ? 'px-0' : 'px-3.5'}`}
           style={[
-            {fontSize, color: palette.ink, paddingVertical: VERTICAL_PADDING},
+            {
+              fontSize,
+              color: readOnly ? palette.muted : palette.ink,
+              paddingVertical: VERTICAL_PADDING,
+            },
             props.multiline && {
               lineHeight,
               height: lines * lineHeight + 2 * VERTICAL_PADDING,

@@ -16,23 +16,22 @@ import {DisplayChoices} from './DisplayChoices';
 import {NotificationSwitches} from './NotificationSwitches';
 import {Shortcut, WorkShortcuts} from './Shortcuts';
 
-// At title size, a longer name breaks inside its words on a narrow phone.
-const MAX_TITLE_LENGTH = 24;
+// Beside the avatar, a longer name can break inside its words on a narrow phone.
+const MAX_INLINE_NAME_LENGTH = 24;
 
 export function MeScreen() {
   const me = useMe();
   const {appVersion} = useDevice();
   const {open} = useNavigate();
   const signOut = useSignOut();
+  const isNameInline = me.name.length <= MAX_INLINE_NAME_LENGTH;
 
   return (
     <Screen title="Me" subtitle={me.role}>
-      <Card className="flex-row items-center gap-4">
+      <Card className={isNameInline ? 'flex-row items-center gap-4' : ''}>
         <Avatar name={me.name} size="large" />
-        <View className="flex-1">
-          <Text variant={me.name.length > MAX_TITLE_LENGTH ? 'strong' : 'title'} weight="bold">
-            {me.name}
-          </Text>
+        <View className="shrink">
+          <Text variant="title">{me.name}</Text>
           <Text tone="muted">{phoneInWords(me.phone)}</Text>
           <Text tone="muted">{me.fleet.name}</Text>
         </View>

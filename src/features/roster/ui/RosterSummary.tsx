@@ -11,6 +11,7 @@ import type {Roster} from '../model/useRoster';
 
 export function RosterSummary({roster}: {roster: Roster}) {
   const {summary, today, date, isToday, group, setGroup, search, setSearch, showDay} = roster;
+  const showsFilters = roster.hasDrivers || search !== '' || group !== 'all';
   return (
     <>
       <NotificationPermissionBanner />
@@ -20,7 +21,7 @@ export function RosterSummary({roster}: {roster: Roster}) {
           action={{label: 'Back to today', onPress: () => showDay(today)}}
         />
       )}
-      {summary && roster.hasDrivers && (
+      {summary && showsFilters && (
         <>
           <StatRow
             stats={summary.stats.map(stat => ({
