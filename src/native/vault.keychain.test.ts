@@ -35,6 +35,13 @@ test('does not take a locked keychain for a sign-out', async () => {
   expect(await vault.read()).toEqual(tokens);
 });
 
+test('treats an entry that can no longer be decrypted as absent', async () => {
+  keychain.getGenericPassword.mockRejectedValueOnce(
+    new Error('Decryption failed: Authentication tag verification failed.'),
+  );
+  expect(await vault.read()).toBeNull();
+});
+
 test('says when the keychain would not store', async () => {
   keychain.setGenericPassword.mockResolvedValueOnce(false);
   await expect(vault.write(tokens)).rejects.toThrow('did not store');

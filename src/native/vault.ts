@@ -13,9 +13,22 @@ const service = 'app.vanside.sign-in';
 // The iOS keychain outlives an uninstall and this key does not, which tells stale tokens from ours.
 const WRITTEN_BY_THIS_INSTALL = 'vault.written';
 
+// When Android has lost the Keystore key, every read fails with this message. Its error code is
+// shared with temporary failures, which must not sign the user out.
+const DECRYPTION_FAILURE = 'Authentication tag verification failed';
+
+async function readEntry() {
+  try {
+    return await getGenericPassword({service});
+  } catch (error) {
+    if (error instanceof Error && error.message.includes(DECRYPTION_FAILURE)) return false;
+    throw error;
+  }
+}
+
 export const vault: TokenVault = {
   async read() {
-    const entry = await getGenericPassword({service});
+    const entry = await readEntry();
     if (!entry) return null;
     if (await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL))
       return JSON.parse(entry.password) as Tokens;
