@@ -7,6 +7,9 @@ const SERVER_URL = 'https://vanside.example';
 const MAX_MEGABYTES = 8;
 const SHIPS = /^(src\/|contract\/src\/|node_modules\/|index\.js|app\.json|global\.css|__prelude__)/;
 
+// The kit's Pressable uses this class, so NativeWind's compiled rules must have it as a key.
+const COMPILED_STYLE_KEY = '"active:opacity-60":';
+
 const hermesc = join(
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
@@ -14,8 +17,8 @@ const hermesc = join(
 );
 
 /** Builds the release bundle as Gradle or Xcode would, and gives its bytecode's size in MB. */
-export function checkBundle(platform: Platform, folder: string): number {
-  const bundle = join(folder, `${platform}.js`);
+export function checkBundle(platform: Platform, outputDirectory: string): number {
+  const bundle = join(outputDirectory, `${platform}.js`);
   runReactNative(
     [
       'bundle',
@@ -25,18 +28,23 @@ export function checkBundle(platform: Platform, folder: string): number {
       '--entry-file=index.js',
       `--bundle-output=${bundle}`,
       `--sourcemap-output=${bundle}.map`,
-      `--assets-dest=${folder}`,
+      `--assets-dest=${outputDirectory}`,
     ],
     {VANSIDE_SERVER_URL: SERVER_URL},
   );
 
   const {sources} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {sources: string[]};
-  const strays = sources
+  const unexpectedSources = sources
     .map(source => relative('.', source))
     .filter(path => !SHIPS.test(path) || path.includes('.test.'));
-  assert.deepEqual(strays, [], `The ${platform} bundle holds files that must not ship.`);
+  assert.deepEqual(unexpectedSources, [], `The ${platform} bundle holds files that must not ship.`);
+  const bundleSource = readFileSync(bundle, 'utf8');
   assert.ok(
-    readFileSync(bundle, 'utf8').includes(SERVER_URL),
+    bundleSource.includes(COMPILED_STYLE_KEY),
+    `The ${platform} bundle has no NativeWind rule ${COMPILED_STYLE_KEY}`,
+  );
+  assert.ok(
+    bundleSource.includes(SERVER_URL),
     `The ${platform} bundle lacks the server's address.`,
   );
 
