@@ -1,6 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {routes, type IssuedDocument} from '@vanside/contract';
 import {AxiosError} from 'axios';
+import {stubNodeHandles} from '../../../../test/node-handles';
 import {renderApp} from '../../../../test/render-app';
 import {answerMe} from '../../../../test/sessions';
 import {createTestPhone, type TestPhone} from '../../../../test/test-phone';
@@ -55,6 +56,7 @@ const drawSignature = () =>
 const getSigningBodies = () => phone.server.requestsTo(routes.signDocument).map(({body}) => body);
 
 beforeEach(() => {
+  stubNodeHandles();
   jest.useFakeTimers();
   phone = createTestPhone();
   answerMe(phone);
@@ -88,8 +90,6 @@ describe('a document that was never opened', () => {
 
 describe('after the response to signDocument is lost', () => {
   beforeEach(async () => {
-    // The bottom sheet warns that its ScrollView has no native node handle, as is always so in Jest.
-    jest.spyOn(console, 'warn').mockImplementation();
     let uploadCount = 0;
     phone.server.answer(routes.uploadMedia, () => ({key: `upload-${++uploadCount}`}));
     phone.server.answer(routes.signDocument, () => Promise.reject(new AxiosError('Network Error')));

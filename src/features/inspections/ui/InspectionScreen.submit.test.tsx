@@ -2,6 +2,7 @@ import {fireEventAsync, screen} from '@testing-library/react-native';
 import {DAY_MS, ITEM_LABELS, MINUTE_MS, routes} from '@vanside/contract';
 import {buildEmptyToday} from '../../../../test/home-fixtures';
 import {INSPECTION_DATE, PERFORMED_AT, buildInspection} from '../../../../test/inspection-fixtures';
+import {stubNodeHandles} from '../../../../test/node-handles';
 import {renderApp} from '../../../../test/render-app';
 import {refusal} from '../../../../test/scripted-server';
 import {answerMe, testMe} from '../../../../test/sessions';
@@ -32,6 +33,7 @@ async function failMirrorsWithPhoto() {
 }
 
 beforeEach(() => {
+  stubNodeHandles();
   jest.useFakeTimers({now: new Date(PERFORMED_AT)});
   phone = createTestPhone();
   answerMe(phone);
@@ -39,28 +41,47 @@ beforeEach(() => {
   phone.server.answer(routes.submitInspection, buildInspection());
 });
 
-it('reports 23:55 for an inspection synced at 00:10, and shows the new day as Due', async () => {
-  // UTC+14 is a different zone from that of the machine that runs the test.
-  const offsets = [{from: '2000-01-01T00:00:00Z', minutes: 14 * 60}];
-  jest.setSystemTime(new Date('2027-01-07T23:55:00+14:00'));
-  phone.server.answer(routes.getMe, () =>
-    testMe({clock: {now: new Date().toISOString(), offsets}}),
-  );
-  await renderApp(phone);
-  await fillPassingForm();
-  await setOnline(phone, false);
-  await pressLabel('Submit inspection');
-  expect(screen.getByText('Done')).toBeOnTheScreen();
+describe('an inspection submitted offline at 23:55', () => {
+  beforeEach(async () => {
+    // UTC+14 is a different zone from that of the machine that runs the test.
+    const offsets = [{from: '2000-01-01T00:00:00Z', minutes: 14 * 60}];
+    jest.setSystemTime(new Date('2027-01-07T23:55:00+14:00'));
+    phone.server.answer(routes.getMe, () =>
+      testMe({clock: {now: new Date().toISOString(), offsets}}),
+    );
+    await renderApp(phone);
+    await fillPassingForm();
+    await setOnline(phone, false);
+    await pressLabel('Submit inspection');
+  });
 
-  await advanceTime(15 * MINUTE_MS);
-  expect(screen.getByText('Due')).toBeOnTheScreen();
-  phone.server.answer(routes.getToday, buildEmptyToday('2027-01-08'));
-  await setOnline(phone, true);
-  await advanceTime(1000);
+  async function reconnectAfterMidnight() {
+    await advanceTime(15 * MINUTE_MS);
+    phone.server.answer(routes.getToday, buildEmptyToday('2027-01-08'));
+    await setOnline(phone, true);
+    await advanceTime(1000);
+  }
 
-  const performedAt = expect.stringMatching(/^2027-01-07T09:55.*Z$/);
-  expect(getSubmittedBodies()).toMatchObject([{performedAt}]);
-  expect(screen.getByText('Due')).toBeOnTheScreen();
+  it('shows as Done only until midnight', async () => {
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+
+    await advanceTime(15 * MINUTE_MS);
+
+    expect(screen.getByText('Due')).toBeOnTheScreen();
+  });
+
+  it('keeps its performedAt when it syncs at 00:10', async () => {
+    await reconnectAfterMidnight();
+
+    const performedAt = expect.stringMatching(/^2027-01-07T09:55.*Z$/);
+    expect(getSubmittedBodies()).toMatchObject([{performedAt}]);
+  });
+
+  it('leaves the new day Due when it syncs at 00:10', async () => {
+    await reconnectAfterMidnight();
+
+    expect(screen.getByText('Due')).toBeOnTheScreen();
+  });
 });
 
 it("submits a reading below the van's last only after confirmation", async () => {
