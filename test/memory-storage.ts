@@ -8,8 +8,12 @@ export function createMemoryStorage(initialTokens: Tokens | null) {
 
   const vault: TokenVault = {
     read: async () => tokens,
-    write: async next => void (tokens = next),
-    clear: async () => void (tokens = null),
+    write: async nextTokens => {
+      tokens = nextTokens;
+    },
+    clear: async () => {
+      tokens = null;
+    },
   };
   const storage: KeyValueStorage = {
     getItem: async key => storedValues.get(key) ?? null,

@@ -43,8 +43,11 @@ export function selectPage(
   messages: Message[],
   {after, limit = 50}: {after?: number; limit?: number},
 ) {
-  const ordered = after === undefined ? [...messages].reverse() : messages.slice(after);
-  return {items: ordered.slice(0, limit), nextCursor: ordered.length > limit ? 'next' : null};
+  const orderedMessages = after === undefined ? [...messages].reverse() : messages.slice(after);
+  return {
+    items: orderedMessages.slice(0, limit),
+    nextCursor: orderedMessages.length > limit ? 'next' : null,
+  };
 }
 
 /** A driver's phone whose server reads the Dispatch thread from the mutable array `messages`. */

@@ -68,8 +68,11 @@ const insertRoutes: DemoSeed = async (fleet, {db}) => {
 
 /** Delays today's unedited routes, so that the demo opens before the shift at any time of day. */
 const delayTodaysShifts: DemoSeed = async (fleet, {db, clock}) => {
-  const usualStart = instantIn(fleet.timezone, {date: fleet.today, time: EARLY_WAVE.shiftStart});
-  const minutesSinceStart = (clock().getTime() - usualStart.getTime()) / MINUTE_MS;
+  const defaultShiftStart = instantIn(fleet.timezone, {
+    date: fleet.today,
+    time: EARLY_WAVE.shiftStart,
+  });
+  const minutesSinceStart = (clock().getTime() - defaultShiftStart.getTime()) / MINUTE_MS;
   const stepCount = Math.ceil((minutesSinceStart + MIN_COUNTDOWN_MINUTES) / DELAY_STEP_MINUTES);
   if (stepCount <= 0) return;
 

@@ -25,7 +25,7 @@ interface Incident {
   clipName?: string;
 }
 
-const FOLLOWING: Incident = {
+const FOLLOWING_DISTANCE: Incident = {
   type: 'Following distance',
   time: '14:41',
   severity: 'Medium',
@@ -80,7 +80,7 @@ const EVENTS: DemoEvent[] = [
     },
   },
   {...SEAT_BELT, driverIndex: 0, dayOffset: -9, time: '17:03', isReviewed: true},
-  {...FOLLOWING, driverIndex: 0, dayOffset: -5, isReviewed: true},
+  {...FOLLOWING_DISTANCE, driverIndex: 0, dayOffset: -5, isReviewed: true},
   {
     ...BRAKING,
     driverIndex: 0,
@@ -91,7 +91,7 @@ const EVENTS: DemoEvent[] = [
       comment: "Watched it twice. That's good driving, and it won't count against you.",
     },
   },
-  {...FOLLOWING, driverIndex: 0, dayOffset: -3, time: '10:54'},
+  {...FOLLOWING_DISTANCE, driverIndex: 0, dayOffset: -3, time: '10:54'},
   {...SPEEDING, driverIndex: 10, dayOffset: -14, isReviewed: true},
   {...SPEEDING, driverIndex: 10, dayOffset: -13, time: '15:12', isReviewed: true},
   {...SEAT_BELT, driverIndex: 1, dayOffset: -6, isReviewed: true},

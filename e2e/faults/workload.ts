@@ -46,13 +46,13 @@ export function createWorkload(random: Random) {
   const inspectionCounts = new Map<string, number>();
 
   function buildItem(driverId: string) {
-    const roll = random.nextFloat();
+    const randomFraction = random.nextFloat();
     const inspectionCount = inspectionCounts.get(driverId) ?? 0;
-    if (roll < 0.12 && inspectionCount < MAX_INSPECTIONS_PER_DRIVER) {
+    if (randomFraction < 0.12 && inspectionCount < MAX_INSPECTIONS_PER_DRIVER) {
       inspectionCounts.set(driverId, inspectionCount + 1);
       return buildInspection(inspectionCount + 1);
     }
-    return roll < 0.3 ? buildBagOrder() : buildMessage(driverId, random);
+    return randomFraction < 0.3 ? buildBagOrder() : buildMessage(driverId, random);
   }
 
   return (driverId: string): Write => ({...buildItem(driverId), driverId, clientId: randomUUID()});

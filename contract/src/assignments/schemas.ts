@@ -6,7 +6,7 @@ import {
   aTime,
   anId,
   anInstant,
-  clearable,
+  makeClearable,
   oneOf,
   textField,
   timeField,
@@ -53,9 +53,9 @@ export const routeDetailRules = {
   routeCode: textField('The route code', CODE_CHARS),
   station: textField('The station', PLACE_CHARS),
   shiftStart: timeField('The shift start'),
-  wave: clearable(textField('The wave', CODE_CHARS)),
-  vanId: clearable(textField('The van', CODE_CHARS)),
-  staging: clearable(textField('The staging spot', PLACE_CHARS)),
+  wave: makeClearable(textField('The wave', CODE_CHARS)),
+  vanId: makeClearable(textField('The van', CODE_CHARS)),
+  staging: makeClearable(textField('The staging spot', PLACE_CHARS)),
 };
 
 export const assignmentBody = object({

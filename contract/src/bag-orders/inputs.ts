@@ -1,7 +1,7 @@
 import {object, type InferType} from 'yup';
 import {
   choiceField,
-  clearable,
+  makeClearable,
   clientIdField,
   dateField,
   flagField,
@@ -13,7 +13,7 @@ import {
 import {bagCountsField} from './counts';
 import {BAG_DRAWINGS} from './schemas';
 
-const note = clearable(textField('The note', limits.noteChars));
+const note = makeClearable(textField('The note', limits.noteChars));
 
 export const bagOrderBody = object({
   clientId: clientIdField,
@@ -45,7 +45,7 @@ export type BagPeriod = InferType<typeof bagPeriodQuery>;
 
 const NAME_MISSING = 'Give the bag a name.';
 const name = textField('The name', 40).min(1, NAME_MISSING);
-const description = clearable(textField('The description', 60));
+const description = makeClearable(textField('The description', 60));
 const drawing = choiceField('The drawing', BAG_DRAWINGS);
 
 export const bagTypeBody = object({

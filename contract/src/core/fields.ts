@@ -38,7 +38,7 @@ export function textField(label: string, maxChars: number) {
 }
 
 /** An optional text that is cleared by sending null, or by emptying its field in a form. */
-export const clearable = (field: StringSchema) =>
+export const makeClearable = (field: StringSchema) =>
   field.transform((sent: unknown) => (sent === '' ? null : sent)).nullable();
 
 export function numberField(label: string, min: number, max: number) {

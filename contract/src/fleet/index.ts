@@ -5,7 +5,7 @@ import {
   aNumber,
   aString,
   anId,
-  clearable,
+  makeClearable,
   flagField,
   numberField,
   oneOf,
@@ -49,19 +49,19 @@ const HTTPS_URL = /^https:\/\/[\w-]+(\.[\w-]+)+([:/?#]\S*)?$/i;
 const INVALID_URL = 'Enter a full web address, starting with https://.';
 
 export const fleetSettingsBody = object({
-  dispatchPhone: clearable(phoneField()),
+  dispatchPhone: makeClearable(phoneField()),
   textUnseenRoutes: flagField('Texting unseen routes').nonNullable(
     'Texting unseen routes must be true or false.',
   ),
   leadMinutes: wholeField('The lead time', 0, 240).nullable(),
-  payrollUrl: clearable(textField('The payroll site', 500).matches(HTTPS_URL, INVALID_URL)),
-  payrollCompanyCode: clearable(
+  payrollUrl: makeClearable(textField('The payroll site', 500).matches(HTTPS_URL, INVALID_URL)),
+  payrollCompanyCode: makeClearable(
     textField('The company code', 3).matches(
       /^\w{2,3}$/,
       'The company code is 2 or 3 letters or digits.',
     ),
   ),
-  payrollLeaveCode: clearable(
+  payrollLeaveCode: makeClearable(
     textField('The leave code', 10).matches(/^\w+$/, 'The leave code has only letters and digits.'),
   ),
   payrollLeaveHours: numberField('The hours in a leave day', 1, 24).nonNullable(

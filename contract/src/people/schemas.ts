@@ -6,7 +6,7 @@ import {
   anId,
   anInstant,
   choiceField,
-  clearable,
+  makeClearable,
   flagField,
   limits,
   oneOf,
@@ -40,8 +40,8 @@ export const personRules = {
   name: textField('The name', limits.nameChars).min(1, 'Enter a name.'),
   phone: phoneField(),
   role: choiceField('The role', ROLES).nonNullable('Choose a role.'),
-  externalId: clearable(textField('The outside ID', OUTSIDE_ID_CHARS)),
-  payrollId: clearable(textField('The payroll ID', OUTSIDE_ID_CHARS)),
+  externalId: makeClearable(textField('The outside ID', OUTSIDE_ID_CHARS)),
+  payrollId: makeClearable(textField('The payroll ID', OUTSIDE_ID_CHARS)),
   active: flagField('Active').nonNullable('Active must be true or false.'),
 };
 

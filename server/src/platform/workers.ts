@@ -54,13 +54,13 @@ export function startWorkers(jobs: Job<never>[], services: Services) {
       if (!isStopping) await sleep(RESTART_DELAY_MS);
     }
   }
-  const finished = runUntilStopped();
+  const runLoopPromise = runUntilStopped();
 
   return {
     async stop() {
       isStopping = true;
       // `runner.stop` rejects if the runner has already exited.
-      await Promise.allSettled([currentRunner.then(runner => runner.stop()), finished]);
+      await Promise.allSettled([currentRunner.then(runner => runner.stop()), runLoopPromise]);
       await pool.end();
     },
   };

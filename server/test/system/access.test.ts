@@ -14,7 +14,7 @@ import {WRITE_CASES} from './write-cases';
 const server = await startFixtureServer();
 
 /** The actors that may have access to the owner's data. */
-const INSIDERS = ['owner', 'dispatcher', 'hr', 'linkKey'];
+const PRIVILEGED_ACTOR_NAMES = ['owner', 'dispatcher', 'hr', 'linkKey'];
 
 async function createOutsiders(fixture, requiredScope?) {
   const otherFleet = await server.createFleet();
@@ -42,31 +42,34 @@ function expectNoLeak(actorName, responseText, owner) {
   if (actorName !== 'owner' && actorName !== 'hr') {
     expect(responseText, actorName).not.toContain(HR_ONLY_TEXT);
   }
-  if (!INSIDERS.includes(actorName)) {
+  if (!PRIVILEGED_ACTOR_NAMES.includes(actorName)) {
     expect(responseText, actorName).not.toMatch(new RegExp(`${owner.id}|${owner.name}`));
   }
 }
 
-const populated = await createScenario(routes.getLinkPayroll);
-await populated.createAllRecords();
+const seededScenario = await createScenario(routes.getLinkPayroll);
+await seededScenario.createAllRecords();
 
-test('every route in the contract has a stated expectation', () => {
-  const statedRoutes = Object.keys({...READ_CASES, ...WRITE_CASES});
-  expect(statedRoutes.toSorted()).toEqual(Object.keys(routes).toSorted());
+test('every route in the contract has an access policy', () => {
+  const coveredRouteNames = Object.keys({...READ_CASES, ...WRITE_CASES});
+  expect(coveredRouteNames.toSorted()).toEqual(Object.keys(routes).toSorted());
 });
 
 test.each(Object.entries(READ_CASES))(
   '%s follows its policy and leaks nothing',
   async (routeName, [policy, buildInput]) => {
-    const input = await buildInput?.(populated);
-    const narrowedInput = {...input, query: {...input?.query, driverId: populated.owner.id}};
+    const input = await buildInput?.(seededScenario);
+    const narrowedInput = {...input, query: {...input?.query, driverId: seededScenario.owner.id}};
     const outcomes = {};
 
     for (const actorName of Object.keys(policy)) {
-      const response = await populated[actorName].attempt(routes[routeName], input);
-      const narrowedResponse = await populated[actorName].attempt(routes[routeName], narrowedInput);
+      const response = await seededScenario[actorName].attempt(routes[routeName], input);
+      const narrowedResponse = await seededScenario[actorName].attempt(
+        routes[routeName],
+        narrowedInput,
+      );
       outcomes[actorName] = getOutcome(response);
-      expectNoLeak(actorName, `${response.bytes}${narrowedResponse.bytes}`, populated.owner);
+      expectNoLeak(actorName, `${response.bytes}${narrowedResponse.bytes}`, seededScenario.owner);
     }
 
     expect(outcomes).toEqual(policy);
@@ -75,7 +78,9 @@ test.each(Object.entries(READ_CASES))(
 
 describe.each(Object.entries(WRITE_CASES))('%s', (routeName, [policy, buildInput]) => {
   const route = routes[routeName];
-  const permittedNames = INSIDERS.filter(actorName => policy[actorName] === 'success');
+  const permittedNames = PRIVILEGED_ACTOR_NAMES.filter(
+    actorName => policy[actorName] === 'success',
+  );
   const otherNames = Object.keys(policy).filter(actorName => !permittedNames.includes(actorName));
 
   test.each(permittedNames)('succeeds for %s', async actorName => {
@@ -115,7 +120,7 @@ describe('the socket', () => {
 
   const connectAs = ({accessToken, key}) => openSocket(server.url, accessToken ?? key ?? '');
 
-  test('every frame handler has a stated expectation', () => {
+  test('every frame handler has an access policy', () => {
     const featureFrames = features.flatMap(feature => Object.keys(feature.frames ?? {}));
     expect(Object.keys(FRAME_CASES)).toEqual(['ping', ...featureFrames]);
   });
@@ -125,11 +130,11 @@ describe('the socket', () => {
     async (type, [policy, buildData]) => {
       for (const [actorName, expectedOutcome] of Object.entries(policy)) {
         if (expectedOutcome === 401) {
-          await expect(connectAs(populated[actorName]), actorName).rejects.toThrow('401');
+          await expect(connectAs(seededScenario[actorName]), actorName).rejects.toThrow('401');
           continue;
         }
-        const socket = await connectAs(populated[actorName]);
-        socket.send(type, await buildData(populated));
+        const socket = await connectAs(seededScenario[actorName]);
+        socket.send(type, await buildData(seededScenario));
         const rejection = (await socket.drain()).find(frame => frame.type === 'message.rejected');
         expect(rejection?.data.status ?? 'success', actorName).toBe(expectedOutcome);
       }

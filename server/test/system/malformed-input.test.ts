@@ -14,9 +14,18 @@ const server = await startFixtureServer();
 const RUN_OPTIONS = {seed: 2027, numRuns: Number(process.env.FUZZ_RUNS ?? 20), endOnFailure: true};
 
 const WRONG_TYPES = [null, true, 'text', 7, [], [null], {}, {toString: 1}];
-const BAD_TEXTS = ['', ' ', 'a\0b', '%', "'; --", '__proto__', 'constructor', 'x'.repeat(5_000)];
-const BAD_NUMBERS = [-1, 0, 1.5, 2 ** 31, 2 ** 53, 1e308, '1e999'];
-const BAD_DATES = [
+const MALFORMED_TEXTS = [
+  '',
+  ' ',
+  'a\0b',
+  '%',
+  "'; --",
+  '__proto__',
+  'constructor',
+  'x'.repeat(5_000),
+];
+const MALFORMED_NUMBERS = [-1, 0, 1.5, 2 ** 31, 2 ** 53, 1e308, '1e999'];
+const MALFORMED_DATES = [
   '2027-02-30',
   '0000-01-01',
   '0001-01-01',
@@ -26,11 +35,11 @@ const BAD_DATES = [
 ];
 const DEEP_NESTING = JSON.parse('['.repeat(1_000) + ']'.repeat(1_000));
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const badValues = fc.constantFrom(
+const malformedValues = fc.constantFrom(
   ...WRONG_TYPES,
-  ...BAD_TEXTS,
-  ...BAD_NUMBERS,
-  ...BAD_DATES,
+  ...MALFORMED_TEXTS,
+  ...MALFORMED_NUMBERS,
+  ...MALFORMED_DATES,
   DEEP_NESTING,
   NIL_UUID,
 );
@@ -61,7 +70,7 @@ test.each(casesWithInput)(
     const fieldPaths = fc.constantFrom(...listFieldPaths(route, await buildValidInput()));
 
     await fc.assert(
-      fc.asyncProperty(fieldPaths, badValues, async (path, value) => {
+      fc.asyncProperty(fieldPaths, malformedValues, async (path, value) => {
         // An empty path segment addresses a different route.
         fc.pre(value !== '' || !path.startsWith('params.'));
         const isJsonField = path.startsWith('body.') && !route.upload;
@@ -141,7 +150,7 @@ test('a malformed socket frame is rejected, and the socket stays open', async ()
   const fields = fc.constantFrom('threadId', 'clientId', 'body', 'attachmentKey');
 
   await fc.assert(
-    fc.asyncProperty(fields, badValues, async (field, value) => {
+    fc.asyncProperty(fields, malformedValues, async (field, value) => {
       socket.send('message.send', {
         threadId: NIL_UUID,
         clientId: NIL_UUID,

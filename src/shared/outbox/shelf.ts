@@ -104,6 +104,9 @@ export async function openShelf({storage, files, now}: ShelfOptions) {
       }),
 
     /** A late answer must not write back a row that the next session has removed. */
-    close: () => runExclusively(() => void (isClosed = true)),
+    close: () =>
+      runExclusively(() => {
+        isClosed = true;
+      }),
   };
 }

@@ -83,9 +83,9 @@ export async function deleteAccount(
 
   await deletePersonalRecords(tx, personId);
   await deleteUpcomingRoutes(tx, person, now);
-  const redact = createRedactor(person);
-  await anonymiseDocuments(tx, personId, redact, now);
-  await redactRetainedRecords(tx, personId, redact);
+  const redactText = createRedactor(person);
+  await anonymiseDocuments(tx, personId, redactText, now);
+  await redactRetainedRecords(tx, personId, redactText);
 
   const runAt = new Date(now.getTime() + SWEEP_DELAY_MS);
   await enqueue(tx, sweepDeletedAccountJob, [{payload: {personId}, runAt}]);

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {createRedactor} from './redaction';
 
-const redact = (name, text, phone = '+12065550142') =>
+const redactText = (name, text, phone = '+12065550142') =>
   createRedactor({name, phone})(text).replaceAll('[removed]', '#');
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
   ['王小明', '今天王小明迟到了', '今天#迟到了'],
   ['(.*) [Sam]', 'Sam was late (twice).', '# was late (twice).'],
 ])('the name %s is redacted from "%s"', (name, text, expected) => {
-  expect(redact(name, text)).toBe(expected);
+  expect(redactText(name, text)).toBe(expected);
 });
 
 test.each([
@@ -28,18 +28,18 @@ test.each([
   '1-206-555-0142',
   '555-0142',
 ])('the phone is redacted when written as %s', spelling => {
-  expect(redact('Maya Chen', `Call ${spelling} by 9.`)).toBe('Call # by 9.');
+  expect(redactText('Maya Chen', `Call ${spelling} by 9.`)).toBe('Call # by 9.');
 });
 
 test('a number dialled with a leading zero is redacted in full', () => {
-  expect(redact('Maya Chen', 'Call 07700 900123.', '+447700900123')).toBe('Call #.');
+  expect(redactText('Maya Chen', 'Call 07700 900123.', '+447700900123')).toBe('Call #.');
 });
 
 test('other numbers are unchanged', () => {
   const text = 'Package 99555014277 and (206) 555-0143';
-  expect(redact('Maya Chen', text)).toBe(text);
+  expect(redactText('Maya Chen', text)).toBe(text);
 });
 
 test('an initial alone redacts nothing', () => {
-  expect(redact('J.', 'Just late.', null)).toBe('Just late.');
+  expect(redactText('J.', 'Just late.', null)).toBe('Just late.');
 });

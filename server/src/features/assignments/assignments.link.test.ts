@@ -60,12 +60,20 @@ test('one notification covers all of the days from today on', async () => {
   ]);
 });
 
-test('an omitted field keeps its stored value, and null clears it', async () => {
+test('an omitted field keeps its stored value', async () => {
   const {sendRows, getAssignment} = await createLinkedFleet();
   await sendRows({...ROUTE, vanId: 'V-218', wave: '2'});
   await sendRows({wave: null});
 
-  expect(await getAssignment()).toMatchObject({...ROUTE, vanId: 'V-218', wave: null});
+  expect(await getAssignment()).toMatchObject({...ROUTE, vanId: 'V-218'});
+});
+
+test('null clears a stored value', async () => {
+  const {sendRows, getAssignment} = await createLinkedFleet();
+  await sendRows({...ROUTE, wave: '2'});
+  await sendRows({wave: null});
+
+  expect(await getAssignment()).toMatchObject({wave: null});
 });
 
 test('each invalid row gets its own problem, and the valid row is saved', async () => {

@@ -13,7 +13,7 @@ export const DEFAULT_SEVERITY: Severity = 'Medium';
 
 // A spreadsheet rewrites a long numeric ID as "4.12E+11", which many distinct IDs share.
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
-const PRAISE_TYPE = /^driver[\s_-]?star$/i;
+const POSITIVE_EVENT_TYPE_PATTERN = /^driver[\s_-]?star$/i;
 
 function getExternalId({externalId}: EventRow): string {
   const id = needed(externalId, 'This row has no event ID.');
@@ -54,7 +54,8 @@ export function buildEventChange(
   const {timezone} = context.caller;
   const externalId = getExternalId(row);
   const type = needed(row.type || stored?.type, 'This row has no event type.');
-  if (PRAISE_TYPE.test(type)) throw new RowProblem(`${type} is praise, not a safety event.`);
+  if (POSITIVE_EVENT_TYPE_PATTERN.test(type))
+    throw new RowProblem(`${type} is praise, not a safety event.`);
 
   const instant = getRowInstant(row, timezone) ?? stored?.occurredAt;
   const occurredAt = new Date(needed(instant, 'This row needs a date with a time of day.'));

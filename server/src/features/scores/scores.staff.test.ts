@@ -18,7 +18,13 @@ async function createFleetWithScore() {
   return fleet;
 }
 
-test('the week table defaults to the latest week, sorted by score with unscored drivers last', async () => {
+test('the week table defaults to the latest week', async () => {
+  const {dispatcher} = await createFleetWithScore();
+  await importFile(dispatcher, 'scores', buildScoreFile('D-001,2026-11-01,98,96,2.1,0'));
+  expect(await dispatcher.call(routes.getScoreWeek)).toMatchObject({weekStart});
+});
+
+test('the week table is sorted by score, with unscored drivers last', async () => {
   const {dispatcher, add} = await createFleetWithScore();
   await add({name: 'Ana Ruiz', role: 'Driver'});
   await importFile(
@@ -27,7 +33,6 @@ test('the week table defaults to the latest week, sorted by score with unscored 
     buildScoreFile('D-001,2026-11-01,98,96,2.1,0', 'D-002,2026-11-08,98,96,2.1,0'),
   );
   expect(await dispatcher.call(routes.getScoreWeek)).toMatchObject({
-    weekStart,
     drivers: [
       {name: 'Theo Brandt', score: {overall: 99}, overallWeekBefore: null},
       {name: 'Maya Chen', score: {overall: 88}, overallWeekBefore: 99},

@@ -19,7 +19,7 @@ const buildProxyHeaders = (address = '198.51.100.1') => ({
   'X-Forwarded-For': address,
   'X-Forwarded-Proto': 'https',
 });
-const challenge = (phone, {address = undefined, refreshToken = undefined} = {}) =>
+const requestChallenge = (phone, {address = undefined, refreshToken = undefined} = {}) =>
   server.anonymous.attempt(routes.requestPin, {
     body: {phone, refreshToken},
     headers: buildProxyHeaders(address),
@@ -34,7 +34,7 @@ const wrongFor = pin => (pin === '000000' ? '000001' : '000000');
 
 async function receivePin(phone, refreshToken?) {
   const before = textsTo(phone).length;
-  await challenge(phone, {refreshToken});
+  await requestChallenge(phone, {refreshToken});
   await expect.poll(() => textsTo(phone).length).toBe(before + 1);
   return textsTo(phone).at(-1).text.match(/\d{6}/)[0];
 }
@@ -70,7 +70,7 @@ test('a texted PIN signs a person in, once', async () => {
 test('unknown and inactive numbers get the same refusal and no text', async () => {
   await db.run(sql`update people set active = false where id = ${driver.id}`);
   for (const phone of [unusedPhone(), driver.phone]) {
-    const {status, body} = await challenge(phone);
+    const {status, body} = await requestChallenge(phone);
     expect([status, body]).toEqual([202, {next: 'refused'}]);
     expect(textsTo(phone)).toEqual([]);
   }
@@ -109,7 +109,7 @@ test('guesses made at once get five tries between them', async () => {
 test('verifying treats a number with no account exactly like one that has', async () => {
   const stranger = unusedPhone();
   expect(await fail(stranger, '', 1)).toEqual(await fail(driver.phone, '', 1));
-  await challenge(stranger);
+  await requestChallenge(stranger);
   const pin = await receivePin(driver.phone);
   expect(await fail(stranger, pin, 6)).toEqual(await fail(driver.phone, pin, 6));
 });
@@ -122,12 +122,12 @@ test('a PIN expires after five minutes', async () => {
 
 test('a second code must wait a minute, unless the first was used', async () => {
   const pin = await receivePin(driver.phone);
-  const {body} = await challenge(driver.phone);
+  const {body} = await requestChallenge(driver.phone);
   expect(body).toMatchObject({next: 'pin', codeSent: false});
   expect(body.resendInSeconds).toBeGreaterThan(0);
 
   expect((await verify(driver.phone, pin)).status).toBe(200);
-  expect((await challenge(driver.phone)).body).toEqual({
+  expect((await requestChallenge(driver.phone)).body).toEqual({
     next: 'pin',
     codeSent: true,
     resendInSeconds: 60,
@@ -139,17 +139,17 @@ test('a number gets at most five unused codes an hour, and is told how long to w
     await receivePin(driver.phone);
     clock.advance(MINUTE_MS);
   }
-  const {body} = await challenge(driver.phone);
+  const {body} = await requestChallenge(driver.phone);
   expect(body.codeSent).toBe(false);
   expect(body.resendInSeconds).toBeGreaterThan(50 * 60);
 
   clock.advance(body.resendInSeconds * 1000);
-  expect((await challenge(driver.phone)).body.codeSent).toBe(true);
+  expect((await requestChallenge(driver.phone)).body.codeSent).toBe(true);
 });
 
 test('twenty failures in a day lock a number for an hour at a time', async () => {
   await lockOut(driver.phone);
-  expect((await challenge(driver.phone)).body.codeSent).toBe(false);
+  expect((await requestChallenge(driver.phone)).body.codeSent).toBe(false);
 
   clock.advance(HOUR_MS);
   const pin = await receivePin(driver.phone);
@@ -165,19 +165,19 @@ test("a phone with its expired refresh token gets past a stranger's lock, and no
   await lockOut(driver.phone);
 
   expect(
-    (await challenge(driver.phone, {refreshToken: fleet.driver.refreshToken})).body.codeSent,
+    (await requestChallenge(driver.phone, {refreshToken: fleet.driver.refreshToken})).body.codeSent,
   ).toBe(false);
   const pin = await receivePin(driver.phone, driver.refreshToken);
   expect((await verify(driver.phone, pin, driver.refreshToken)).status).toBe(200);
 });
 
 test('refusals are rationed to 20 an address and 200 in all, and real numbers still sign in', async () => {
-  const probe = async address => (await challenge(unusedPhone(), {address})).body;
+  const probe = async address => (await requestChallenge(unusedPhone(), {address})).body;
   const probeTwenty = address => Promise.all(Array.from({length: 20}, () => probe(address)));
 
   expect(await probeTwenty('203.0.113.0')).toEqual(Array(20).fill({next: 'refused'}));
   expect(await probe('203.0.113.0')).toEqual(
-    (await challenge(driver.phone, {address: '203.0.113.0'})).body,
+    (await requestChallenge(driver.phone, {address: '203.0.113.0'})).body,
   );
   await expect.poll(() => textsTo(driver.phone)).toHaveLength(1);
 
@@ -191,12 +191,12 @@ test('refusals are rationed to 20 an address and 200 in all, and real numbers st
 
 test('the reply does not wait for the text', async () => {
   server.sms.send.mockImplementationOnce(() => new Promise(() => undefined));
-  expect((await challenge(driver.phone)).status).toBe(202);
+  expect((await requestChallenge(driver.phone)).status).toBe(202);
 });
 
 test('PINs and tokens reach neither the database nor the log, nor phone numbers the log', async () => {
   server.sms.send.mockRejectedValueOnce(new Error(`No route to ${driver.phone}`));
-  await challenge(driver.phone);
+  await requestChallenge(driver.phone);
   clock.advance(MINUTE_MS);
   const pin = await receivePin(driver.phone);
   const stored = async () =>

@@ -18,7 +18,9 @@ export function mergeMessages(history: Message[], incoming: Message[]): Message[
   const messagesBySeq = new Map(incoming.map(message => [message.seq, message]));
   const firstSeq = history[0]?.seq ?? 1;
   const lastSeq = history.at(-1)?.seq ?? 0;
-  const older = collectContiguous(messagesBySeq, firstSeq - 1, -1).reverse();
-  const newer = collectContiguous(messagesBySeq, lastSeq + 1, 1);
-  return older.length + newer.length > 0 ? [...older, ...history, ...newer] : history;
+  const olderMessages = collectContiguous(messagesBySeq, firstSeq - 1, -1).reverse();
+  const newerMessages = collectContiguous(messagesBySeq, lastSeq + 1, 1);
+  return olderMessages.length + newerMessages.length > 0
+    ? [...olderMessages, ...history, ...newerMessages]
+    : history;
 }

@@ -59,10 +59,10 @@ export function useComposer({address, prefill, onQueued}: ComposerOptions) {
   }
 
   async function sendDraft() {
-    const queuing = queueMessage(draft);
+    const queuePromise = queueMessage(draft);
     // Cleared before the await, or it would erase the first characters of the next message.
     clearDraft();
-    const isQueued = await queuing;
+    const isQueued = await queuePromise;
     if (!isQueued) setDraft(current => ({...draft, body: draft.body + current.body}));
   }
 

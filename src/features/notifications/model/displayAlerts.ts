@@ -33,18 +33,18 @@ async function displayUnhandled(session: Session, {notifier}: Device, messages: 
   const isRecent = ({createdAt}: HandledMessage) => Date.parse(createdAt) > oldestAllowedMs;
 
   const store = storedValues<HandledMessage[]>(session.storage, STORAGE_FORMAT);
-  const handled = ((await store.read(STORAGE_KEY)) ?? []).filter(isRecent);
+  const handledMessages = ((await store.read(STORAGE_KEY)) ?? []).filter(isRecent);
   const unhandled = messages
     .filter(message => message.personId === me.id)
     .filter(message => isRecent(message) && !isSwitchedOff(message, me))
-    .filter(message => !handled.some(({id}) => id === message.id));
+    .filter(message => !handledMessages.some(({id}) => id === message.id));
 
   for (const message of unhandled) {
     // A sign-out during any await above has already cleared the tray.
     if (session.isClosed()) return;
     if (!isSubjectOnScreen(message)) await notifier.show(message);
-    handled.push({id: message.id, createdAt: message.createdAt});
-    await store.write(STORAGE_KEY, handled);
+    handledMessages.push({id: message.id, createdAt: message.createdAt});
+    await store.write(STORAGE_KEY, handledMessages);
   }
 }
 

@@ -19,17 +19,17 @@ const TYPE_OPTIONS = REQUEST_TYPES.map(type => ({
 /** With the `type` param, the form is fixed to that type and hides the type selector. */
 export function NewRequestScreen({type: fixedType}: ScreenParams['NewRequest']) {
   const form = useNewRequest(fixedType);
-  const display = REQUEST_TYPE_DISPLAY[form.type];
+  const typeDisplay = REQUEST_TYPE_DISPLAY[form.type];
 
   return (
     <Screen
-      title={fixedType ? display.label : 'New request'}
+      title={fixedType ? typeDisplay.label : 'New request'}
       footer={
         <>
           {form.hasNetworkError && <NetworkErrorBanner mayHaveArrived={form.mayHaveArrived} />}
           {!!form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
           <Button
-            label={display.submitLabel}
+            label={typeDisplay.submitLabel}
             busy={form.isSubmitting}
             onPress={form.submitRequest}
           />
@@ -43,14 +43,14 @@ export function NewRequestScreen({type: fixedType}: ScreenParams['NewRequest']) 
           onChange={form.selectType}
         />
       )}
-      <Banner tone="action" icon={Lock} message={display.privacyNotice} />
+      <Banner tone="action" icon={Lock} message={typeDisplay.privacyNotice} />
       {form.type === 'TimeOff' && <TimeOffDateFields form={form} />}
       {form.type === 'CallOut' && <CallOutDateField form={form} />}
       <TextField
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder={display.reasonPlaceholder}
+        placeholder={typeDisplay.reasonPlaceholder}
         multiline
         lines={form.type === 'Concern' ? 7 : 4}
         counter={limits.noteChars}

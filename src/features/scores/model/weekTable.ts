@@ -1,7 +1,7 @@
 import {TIERS, type DriverWeek, type Tier} from '@vanside/contract';
 import {matchesSearch} from '@/shared/ui/matchesSearch';
 
-const MOVERS_PER_DIRECTION = 2;
+const MAX_DELTAS_PER_DIRECTION = 2;
 
 export interface WeekTableRow extends DriverWeek {
   section: string;
@@ -17,11 +17,11 @@ function getDelta({score, overallWeekBefore}: DriverWeek): number {
 }
 
 /** The largest gains, then the largest losses. */
-function selectTopMovers(drivers: DriverWeek[]): DriverWeek[] {
+function selectLargestDeltas(drivers: DriverWeek[]): DriverWeek[] {
   const sorted = [...drivers].sort((a, b) => Math.abs(getDelta(b)) - Math.abs(getDelta(a)));
   return [
-    ...sorted.filter(driver => getDelta(driver) > 0).slice(0, MOVERS_PER_DIRECTION),
-    ...sorted.filter(driver => getDelta(driver) < 0).slice(0, MOVERS_PER_DIRECTION),
+    ...sorted.filter(driver => getDelta(driver) > 0).slice(0, MAX_DELTAS_PER_DIRECTION),
+    ...sorted.filter(driver => getDelta(driver) < 0).slice(0, MAX_DELTAS_PER_DIRECTION),
   ];
 }
 
@@ -39,7 +39,7 @@ export function buildWeekTable(
   }
   const unscoredDrivers = matches.filter(driver => !hasPublishedScore(driver));
   return [
-    ...buildSection('Biggest movers', search ? [] : selectTopMovers(drivers)),
+    ...buildSection('Biggest movers', search ? [] : selectLargestDeltas(drivers)),
     ...buildSection('No score yet', unscoredDrivers),
     ...buildSection('Best first', matches.filter(hasPublishedScore)),
   ];

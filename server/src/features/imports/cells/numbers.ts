@@ -12,25 +12,27 @@ const normalizeNumber = (text: string) => text.normalize('NFKC').replace(/ (?=\d
 const decimalOf = (digits: string) =>
   DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 
-function numberIn(column: FileColumn, text: string, digits = normalizeNumber(text)): number {
+function parseCellNumber(column: FileColumn, text: string, digits = normalizeNumber(text)): number {
   const amount = decimalOf(digits);
   if (Number.isNaN(amount)) throw cellProblem(column, text, "isn't a number");
   return amount;
 }
 
 /** For amounts under a thousand, where a comma can only be the decimal mark. */
-export const smallNumber: CellReader = column => text => numberIn(column, text);
+export const smallNumber: CellReader = column => text => parseCellNumber(column, text);
 
 export const largeNumber: CellReader = column => text => {
   const digits = normalizeNumber(text);
   if (THOUSANDS_OR_DECIMALS.test(digits)) {
     // Semicolons come from countries that write these two marks either way round.
-    if (column.separator !== ';') return numberIn(column, text, digits.replace(',', ''));
+    if (column.separator !== ';') return parseCellNumber(column, text, digits.replace(',', ''));
     throw cellProblem(column, text, 'could be thousands or decimals. Write it without the mark');
   }
-  if (GROUPED_BY_COMMAS.test(digits)) return numberIn(column, text, digits.replaceAll(',', ''));
-  if (GROUPED_BY_POINTS.test(digits)) return numberIn(column, text, digits.replaceAll('.', ''));
-  return numberIn(column, text);
+  if (GROUPED_BY_COMMAS.test(digits))
+    return parseCellNumber(column, text, digits.replaceAll(',', ''));
+  if (GROUPED_BY_POINTS.test(digits))
+    return parseCellNumber(column, text, digits.replaceAll('.', ''));
+  return parseCellNumber(column, text);
 };
 
 /** 98, "98%" and a column of percent-formatted cells, which hold 0.98, all give 98. */
@@ -40,8 +42,8 @@ export const percent: CellReader = column => {
   );
   return text => {
     const digits = normalizeNumber(text);
-    if (digits.endsWith('%')) return numberIn(column, text, digits.slice(0, -1));
-    const amount = numberIn(column, text);
+    if (digits.endsWith('%')) return parseCellNumber(column, text, digits.slice(0, -1));
+    const amount = parseCellNumber(column, text);
     if (amount <= 0 || amount > LARGEST_FRACTION) return amount;
 
     const scaled = Number((amount * 100).toPrecision(12));
