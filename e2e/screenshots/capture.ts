@@ -1,6 +1,6 @@
-import {AxeBuilder} from '@axe-core/playwright';
 import {expect, type Route} from '@playwright/test';
 import type {Scene} from '../scenes/scene';
+import {findAxeViolations} from '../support/axe';
 import type {OpenPhone, Phone} from '../support/phone';
 import type {TestServer} from '../support/server';
 import {isInterceptedRead, type Variant} from './variants';
@@ -9,8 +9,6 @@ interface CaptureContext {
   openPhone: OpenPhone;
   server: TestServer;
 }
-
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function findLogin(server: TestServer, {role, loginName}: Scene, variant: Variant) {
   if (!role) return undefined;
@@ -29,17 +27,6 @@ async function takeStableScreenshot(phone: Phone, path: string) {
     return isEqual;
   }
   await expect.poll(isUnchanged, {message: 'a stable screenshot', intervals: [200]}).toBe(true);
-}
-
-async function findAxeViolations(phone: Phone) {
-  // Legacy mode skips the extra page that axe opens to merge results across frames.
-  const {violations} = await new AxeBuilder({page: phone})
-    .setLegacyMode()
-    .withTags(WCAG_TAGS)
-    .analyze();
-  return violations.flatMap(({id, help, nodes}) =>
-    nodes.map(({html}) => `${id} (${help}): ${html.slice(0, 200)}`),
-  );
 }
 
 /** Writes the screenshot to `path` and returns the accessibility violations on it. */

@@ -24,6 +24,7 @@ export const VARIANTS: Record<string, Variant> = {
   light: {},
   dark: {options: {dark: true}},
   narrow: {options: {width: 320, height: 640}},
+  'narrow-dark': {options: {width: 320, height: 640, dark: true}},
   'large-text': {options: {width: 320, height: 640, largestText: true}},
   empty: {isDataState: true, usesEmptyFleet: true},
   loading: {isDataState: true, showsLoading: true, interceptRead: () => {}},

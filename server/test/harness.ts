@@ -103,13 +103,24 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
     };
   }
 
+  const isJobPoolIdle = () => jobPool.idleCount === jobPool.totalCount && !jobPool.waitingCount;
+  const hasRunnableJob = () =>
+    db.first(sql`
+      select from graphile_worker.jobs
+      where run_at <= now() and locked_at is null and attempts < max_attempts
+        and task_identifier = any(${jobs.map(job => job.name)})`);
+
   /** Runs the jobs that are due by the test clock, and those that they add. */
   async function runJobs() {
     await db.run(sql`
       select from graphile_worker.reschedule_jobs(
         array(select id from graphile_worker.jobs where run_at between now() and ${clock.now()}),
         run_at => now())`);
-    await runOnce(workerOptions(jobs, services, jobPool));
+    do {
+      await runOnce(workerOptions(jobs, services, jobPool));
+      // `runOnce` resolves before the last job's result is stored, which also unlocks its queue.
+      await vi.waitUntil(isJobPoolIdle, {interval: 5, timeout: 20_000});
+    } while (await hasRunnableJob());
   }
 
   return {

@@ -164,6 +164,17 @@ describe('limits', () => {
     );
   });
 
+  test('a file at the size limit is accepted', async () => {
+    const content = Buffer.alloc(limits.importBytes, ' ');
+    content.write(CSV);
+    expect(await previewRows(content)).toHaveLength(2);
+  });
+
+  test('an archive at the uncompressed size limit passes the size check', async () => {
+    const archive = buildZip('padding.bin', Buffer.alloc(limits.importUnpackedBytes));
+    expect(await getPreviewError(archive)).not.toMatch(/^413/);
+  });
+
   test('a file over the size limit is rejected', async () => {
     expect(await getPreviewError(Buffer.alloc(limits.importBytes + 1))).toMatch(/^413 .* 10 MB/);
   });

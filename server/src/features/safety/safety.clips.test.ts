@@ -128,6 +128,17 @@ describe('an upload', () => {
     expect(await fetchVideo(driver, event)).toEqual(clip);
   });
 
+  test('at the size limit is accepted', async () => {
+    const upload = startUpload(await createEventWithClip());
+    const chunk = buildMp4(MEGABYTE);
+
+    for (let byteCount = 0; byteCount < limits.clipBytes; byteCount += MEGABYTE)
+      upload.write(chunk);
+    const [response] = await once(upload.end(), 'response');
+
+    expect(response.resume().statusCode).toBe(204);
+  });
+
   test('with a Content-Length over the limit is refused before its body is sent', async () => {
     const upload = startUpload(await createEventWithClip(), {
       'Content-Length': limits.clipBytes + 1,
