@@ -38,5 +38,7 @@ const android = {
 module.exports = {
   projects: [ios, android],
   // React Native loads its parts on first use, so a cold run compiles them inside the first test.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
+  // Jest's default is a single worker on two cores.
+  maxWorkers: 2,
 };
