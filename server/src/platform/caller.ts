@@ -15,6 +15,13 @@ export interface Caller extends FleetScope {
   sessionId: string;
 }
 
+/** What decides a caller's access. An id is a value, or a column when one statement serves many callers. */
+export interface CallerScope {
+  role: Role;
+  personId: string | Sql;
+  fleetId: string | Sql;
+}
+
 export interface LinkCaller extends FleetScope {
   keyId: string;
   name: string;
@@ -34,7 +41,7 @@ export const bearerToken = (authorization = '') => /^Bearer +(\S+)$/i.exec(autho
  * The rows of a table with `fleet_id` and `driver_id` that a caller may reach: a driver's own, or
  * for staff their fleet's. `driverId` narrows them further.
  */
-export function inScope(caller: Caller, alias: string, driverId?: string): Sql {
+export function inScope(caller: CallerScope, alias: string, driverId?: string): Sql {
   const table = raw(alias);
   const reach =
     caller.role === 'Driver'
