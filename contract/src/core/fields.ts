@@ -1,7 +1,7 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {array, boolean, number, object, string, type ISchema, type StringSchema} from 'yup';
 import {isCalendarDate} from './dates';
-import {withCommas} from './numbers';
+import {formatNumber} from './numbers';
 
 // Rules for what people and systems send. Each is optional until `.required(message)` is added,
 // and each message is fit to show beside a form field.
@@ -29,7 +29,7 @@ export function textField(label: string, maxChars: number) {
     .transform((_cast, sent: unknown) => (typeof sent === 'string' ? sent.trim() : sent))
     .typeError(`${label} must be text.`)
     .nonNullable(`${label} must be text.`)
-    .max(maxChars, `${label} can be at most ${withCommas(maxChars)} characters.`)
+    .max(maxChars, `${label} can be at most ${formatNumber(maxChars)} characters.`)
     .test(
       'storable',
       `${label} has a character that can't be saved.`,
@@ -42,7 +42,7 @@ export const makeClearable = (field: StringSchema) =>
   field.transform((sent: unknown) => (sent === '' ? null : sent)).nullable();
 
 export function numberField(label: string, min: number, max: number) {
-  const outOfRange = `${label} must be from ${withCommas(min)} to ${withCommas(max)}.`;
+  const outOfRange = `${label} must be from ${formatNumber(min)} to ${formatNumber(max)}.`;
   return number()
     .transform(asSent)
     .typeError(`${label} must be a number.`)

@@ -2,9 +2,9 @@
 const numberFormat = new Intl.NumberFormat('en-US');
 
 /** 48312 → "48,312". */
-export const withCommas = (amount: number) => numberFormat.format(amount);
+export const formatNumber = (amount: number) => numberFormat.format(amount);
 
 /** "1 bag", "14 bags". */
 export function countOf(amount: number, singular: string, plural = `${singular}s`): string {
-  return `${withCommas(amount)} ${amount === 1 ? singular : plural}`;
+  return `${formatNumber(amount)} ${amount === 1 ? singular : plural}`;
 }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {limits, withCommas} from '@vanside/contract';
+import {limits, formatNumber} from '@vanside/contract';
 import {limitAsync} from 'es-toolkit';
 import type {LinkCaller} from '../../platform/caller';
 import {acquireLock, type Database, type Db} from '../../platform/db';
@@ -47,7 +47,7 @@ export async function applyBatch(
   {db, settings}: Services,
 ) {
   if (body.items.length > limits.linkBatchRows) {
-    throw tooLarge(`A batch can have at most ${withCommas(limits.linkBatchRows)} rows.`);
+    throw tooLarge(`A batch can have at most ${formatNumber(limits.linkBatchRows)} rows.`);
   }
   const id = randomUUID();
   const entries = await batchEntries(body.items, importer.columns);

@@ -1,4 +1,4 @@
-import {withCommas} from '@vanside/contract';
+import {formatNumber} from '@vanside/contract';
 import type {LucideIcon} from 'lucide-react-native';
 import {useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref} from 'react';
 import {Keyboard, TextInput, View, type TextInputProps} from 'react-native';
@@ -62,12 +62,12 @@ export function Input({
   }, [focused]);
 
   const readOnly = props.editable === false;
-  const length = withCommas(props.value?.length ?? 0);
+  const length = formatNumber(props.value?.length ?? 0);
   return (
     <Field
       {...{label, hideLabel, hint, error, className}}
       anchorRef={anchor}
-      counter={counter ? `${length} / ${withCommas(counter)}` : undefined}>
+      counter={counter ? `${length} / ${formatNumber(counter)}` : undefined}>
       <View className={fieldBoxStyle({focused, invalid, readOnly, class: icon && 'pl-3.5'})}>
         {icon && <Icon as={icon} size={20} tone="muted" />}
         <TextInput

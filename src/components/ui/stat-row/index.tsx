@@ -1,4 +1,4 @@
-import {withCommas} from '@vanside/contract';
+import {formatNumber} from '@vanside/contract';
 import {View} from 'react-native';
 import {Card} from '../card';
 import {Pressable} from '../pressable';
@@ -30,7 +30,7 @@ export function StatRow({stats}: {stats: readonly Stat[]}) {
         const content = (
           <>
             <Text variant="figure" tone={value > 0 ? tone : 'muted'}>
-              {withCommas(value)}
+              {formatNumber(value)}
             </Text>
             <Text variant="tag" weight="regular" className="pb-0.5 text-center">
               {label}

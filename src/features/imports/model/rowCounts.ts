@@ -1,4 +1,4 @@
-import {countOf, withCommas, type ImportKind, type RowCounts} from '@vanside/contract';
+import {countOf, formatNumber, type ImportKind, type RowCounts} from '@vanside/contract';
 import {KIND_LABELS} from './kindLabels';
 
 /** "41 new · 2 changed · 2 left out". */
@@ -11,7 +11,7 @@ export function formatRowCounts(counts: RowCounts): string {
     {count: counts.problem, label: 'left out'},
   ]
     .filter(({count}) => count > 0)
-    .map(({count, label}) => `${withCommas(count)} ${label}`)
+    .map(({count, label}) => `${formatNumber(count)} ${label}`)
     .join(' · ');
 }
 
@@ -25,14 +25,14 @@ export function formatApplyLabel(kind: ImportKind, counts: RowCounts): string {
   const readyCount = counts.new + counts.changed;
   const parts: string[] = [];
   if (readyCount > 0) {
-    parts.push(`${KIND_LABELS[kind].applyVerb} ${withCommas(readyCount)}`);
-    if (counts.incomplete > 0) parts.push(`hold ${withCommas(counts.incomplete)}`);
+    parts.push(`${KIND_LABELS[kind].applyVerb} ${formatNumber(readyCount)}`);
+    if (counts.incomplete > 0) parts.push(`hold ${formatNumber(counts.incomplete)}`);
   } else if (counts.incomplete > 0) {
-    parts.push(`Save and hold ${withCommas(counts.incomplete)}`);
+    parts.push(`Save and hold ${formatNumber(counts.incomplete)}`);
   } else {
     parts.push('Change nothing');
   }
-  if (counts.problem > 0) parts.push(`leave out ${withCommas(counts.problem)}`);
+  if (counts.problem > 0) parts.push(`leave out ${formatNumber(counts.problem)}`);
   return parts.join(', ');
 }
 

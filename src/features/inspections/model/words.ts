@@ -1,4 +1,4 @@
-import {withCommas, type DefectResolution} from '@vanside/contract';
+import {formatNumber, type DefectResolution} from '@vanside/contract';
 
 export const RESOLUTION_LABELS: Record<DefectResolution, string> = {
   Repaired: 'Repaired',
@@ -7,4 +7,4 @@ export const RESOLUTION_LABELS: Record<DefectResolution, string> = {
 
 export const vanInWords = (vanId: string | null) => (vanId ? `Van ${vanId}` : 'No van named');
 
-export const milesInWords = (odometer: number) => `${withCommas(odometer)}\u00a0mi`;
+export const milesInWords = (odometer: number) => `${formatNumber(odometer)}\u00a0mi`;

@@ -1,6 +1,6 @@
 import {
   rosterStandingOf,
-  withCommas,
+  formatNumber,
   type RosterEntry,
   type RosterStanding,
 } from '@vanside/contract';
@@ -32,7 +32,7 @@ export function createSectionTitleGetter(entries: RosterEntry[], isToday: boolea
     countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
   }
   const titlesByName = new Map(
-    [...countsByName].map(([name, count]) => [name, `${name} · ${withCommas(count)}`]),
+    [...countsByName].map(([name, count]) => [name, `${name} · ${formatNumber(count)}`]),
   );
   return (entry: RosterEntry) => titlesByName.get(getSectionName(entry, isToday)) ?? '';
 }

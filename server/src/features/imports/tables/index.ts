@@ -1,4 +1,4 @@
-import {MEGABYTE, MINUTE_MS, SECOND_MS, limits, withCommas} from '@vanside/contract';
+import {MEGABYTE, MINUTE_MS, SECOND_MS, limits, formatNumber} from '@vanside/contract';
 import Tinypool from 'tinypool';
 import {SHEET_READER} from '../../../paths';
 import {invalid, tooLarge, wrongType, type Refusal} from '../../../platform/errors';
@@ -31,7 +31,8 @@ const REFUSALS: Record<Flaw['flaw'], (row?: number) => Refusal> = {
   damaged: () => invalid("That file can't be read. Export it again as CSV or .xlsx.", 'file'),
   openQuote: row => invalid(`Row ${row} has a quotation mark that is never closed.`, 'file'),
   empty: () => invalid('That file has no rows under its column names.', 'file'),
-  tooManyRows: () => tooLarge(`An import can have at most ${withCommas(limits.importRows)} rows.`),
+  tooManyRows: () =>
+    tooLarge(`An import can have at most ${formatNumber(limits.importRows)} rows.`),
   tooLargeUnpacked: () =>
     tooLarge(`A workbook can be at most ${limits.importUnpackedBytes / MEGABYTE} MB unpacked.`),
 };

@@ -1,4 +1,4 @@
-import {countOf, withCommas, type BagTotals} from '@vanside/contract';
+import {countOf, formatNumber, type BagTotals} from '@vanside/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/ui/card';
@@ -38,7 +38,7 @@ export function TotalsCard({title, totals, children}: TotalsCardProps) {
               className="grow items-center rounded-control bg-page px-1 py-2"
               style={{flexBasis: MIN_TILE_WIDTH * textScale}}>
               <BagArt drawing={drawing} size={44} />
-              <Text variant="figure">{withCommas(count)}</Text>
+              <Text variant="figure">{formatNumber(count)}</Text>
               <Text variant="small" className="text-center">
                 {name}
               </Text>

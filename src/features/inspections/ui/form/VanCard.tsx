@@ -1,4 +1,4 @@
-import {withCommas} from '@vanside/contract';
+import {formatNumber} from '@vanside/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -51,9 +51,9 @@ export function VanCard({control, items, vanId, lastReading, onChooseVan}: VanCa
         label="Odometer (mi)"
         inputMode="numeric"
         returnKeyType="done"
-        value={typeof value === 'number' ? withCommas(value) : ''}
+        value={typeof value === 'number' ? formatNumber(value) : ''}
         onChangeText={text => onChange(readingIn(text))}
-        hint={lastReading === undefined ? undefined : `Last: ${withCommas(lastReading)}`}
+        hint={lastReading === undefined ? undefined : `Last: ${formatNumber(lastReading)}`}
         error={error}
         className="shrink grow basis-28"
       />
