@@ -22,12 +22,13 @@ export function useConversation(address: ThreadAddress, thread?: Thread, matchSe
   const history = useHistory(thread?.id, matchSeq);
   const {messages} = history;
   const outboxItems = useQueuedMessages(address);
-  const scroll = useScrollPosition(messages);
-  useReadReceipts(thread, messages, scroll.isAtEnd);
-
   const rows = useMemo(
     () => buildTimeline({me, clock, thread, messages, outboxItems}),
     [me, clock, thread, messages, outboxItems],
   );
-  return {rows, history, scroll, matchIndex: matchSeq ? findRowIndex(rows, matchSeq) : undefined};
+  const matchIndex = matchSeq ? findRowIndex(rows, matchSeq) : undefined;
+  const scroll = useScrollPosition(messages, matchIndex !== undefined);
+  useReadReceipts(thread, messages, scroll.isAtEnd);
+
+  return {rows, history, scroll, matchIndex};
 }

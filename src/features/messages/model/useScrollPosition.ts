@@ -1,6 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {Message} from '@vanside/contract';
-import {useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useMe} from '@/shared/auth';
@@ -10,7 +10,7 @@ import type {TimelineRow} from './timeline';
 const END_THRESHOLD = 0.2;
 
 /** Tracks whether the list is at its end, and counts the messages received since it last was. */
-export function useScrollPosition(messages: Message[]) {
+export function useScrollPosition(messages: Message[], hasMatch: boolean) {
   const userId = useMe().id;
   const isAnimated = !useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
@@ -18,8 +18,15 @@ export function useScrollPosition(messages: Message[]) {
   // Undefined while the list is at its end.
   const [lastSeenSeq, setLastSeenSeq] = useState<number>();
 
+  // The list remounts at a search match, and the old list's offset does not apply to the new one.
+  useLayoutEffect(() => {
+    previousOffset.current = Infinity;
+  }, [hasMatch]);
+
   function handleScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
     const {contentOffset, contentSize, layoutMeasurement: viewport} = nativeEvent;
+    // A list that was just unmounted can emit a last event with no dimensions.
+    if (viewport.height === 0) return;
     const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
     // An autoscroll to a tall message also starts beyond the threshold, but moves down.
     const isScrollingUp = contentOffset.y < previousOffset.current;
